@@ -1,0 +1,30 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const assetsAsPaths = { '\\.(data|webp)$': '<rootDir>/tools/jest/assetPath.js' };
+const esModules =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|immer|@reduxjs|react-redux|adhan|@formatjs';
+const ignored = ['<rootDir>/build/', '<rootDir>/dist/'];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      // Plain TypeScript: no React Native runtime to start.
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src/domain,src/locale,tools,host,content,bench}/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest', ...assetsAsPaths },
+      transformIgnorePatterns: [`/node_modules/(?!(${esModules}))`],
+      modulePathIgnorePatterns: ignored,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/{src/app,src/screens,src/ui,src/state,src/device,targets}/**/*.test.{ts,tsx}'],
+      transform: { ...assetsAsPaths, ...expoPreset.transform },
+      transformIgnorePatterns: [`/node_modules/(?!(${esModules}))`],
+      setupFiles: ['<rootDir>/src/app/testing/setup.ts'],
+      modulePathIgnorePatterns: ignored,
+    },
+  ],
+};

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { findBrowser } from './tools/lib/browser';
+import { appPort, appUrl, testBuild } from './tools/lib/testPorts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: 'build/test-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: appUrl,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findBrowser() },
+  },
+  webServer: { command: `tsx tools/serveBuild.ts ${testBuild} ${appPort}`, port: appPort },
+});
