@@ -1,0 +1,17 @@
+// The geometry of the mushaf's page images, shared by the generator and the Reader.
+import type { VerseId } from './verses';
+
+export const IMAGE_WIDTH = 1080;
+export const IMAGE_HEIGHT = 1800;
+
+/** The part of one line that a verse fills, in the image's pixels. */
+export interface VerseBox {
+  verse: VerseId;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** The boxes of one part's pages (see `textParts.ts`), in reading order, by page number. */
+export type BoxesPart = Record<number, VerseBox[]>;
