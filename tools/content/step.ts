@@ -1,0 +1,9 @@
+// Writes the bundled catalog's texts as one data file.
+import { writeDataFiles } from '../lib/dataFiles';
+import type { Step } from '../lib/step';
+import { loadContent } from './load';
+
+export const step: Step = {
+  inputs: ['content/**/*.json', 'tools/content/*', 'src/domain/catalog/content.ts'],
+  run: (outDir) => writeDataFiles(outDir, 'files', { content: loadContent() }),
+};
