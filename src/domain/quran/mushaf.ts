@@ -3,6 +3,10 @@ import type { VerseId } from './verses';
 
 export const IMAGE_WIDTH = 1080;
 export const IMAGE_HEIGHT = 1800;
+/** The lines of a page follow one another at this pitch, centred in the image. */
+export const LINE_HEIGHT = 118;
+/** The blank strip on either side of a full line. */
+export const SIDE_MARGIN = 16;
 
 /** The part of one line that a verse fills, in the image's pixels. */
 export interface VerseBox {
