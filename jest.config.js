@@ -3,6 +3,14 @@ const expoPreset = require('jest-expo/jest-preset');
 const assetsAsPaths = { '\\.(data|webp)$': '<rootDir>/tools/jest/assetPath.js' };
 const esModules =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|immer|@reduxjs|react-redux|adhan|@formatjs';
+// Jest cannot run `import()` itself, so it becomes a deferred `require`.
+const babel = [
+  'babel-jest',
+  {
+    caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  },
+];
 const ignored = ['<rootDir>/build/', '<rootDir>/dist/'];
 
 module.exports = {
@@ -13,7 +21,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src/domain,src/locale,tools,host,content,bench}/**/*.test.ts'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest', ...assetsAsPaths },
+      transform: { '\\.m?[jt]sx?$': babel, ...assetsAsPaths },
       transformIgnorePatterns: [`/node_modules/(?!(${esModules}))`],
       modulePathIgnorePatterns: ignored,
     },
@@ -21,7 +29,7 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/{src/app,src/screens,src/ui,src/state,src/device,targets}/**/*.test.{ts,tsx}'],
-      transform: { ...assetsAsPaths, ...expoPreset.transform },
+      transform: { ...assetsAsPaths, ...expoPreset.transform, '\\.[jt]sx?$': babel },
       transformIgnorePatterns: [`/node_modules/(?!(${esModules}))`],
       setupFiles: ['<rootDir>/src/app/testing/setup.ts'],
       modulePathIgnorePatterns: ignored,

@@ -6,7 +6,7 @@ import { delimiter, join } from 'node:path';
 
 export function findBrowser(): string | undefined {
   const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-    (process.env.PATH ?? '').split(delimiter).map((dir) => join(dir, name)),
+    (process.env.PATH ?? '').split(delimiter).map((dir: string) => join(dir, name)),
   );
   return [process.env.CHROMIUM ?? '', ...onPath, chromium.executablePath()].find(existsSync);
 }
