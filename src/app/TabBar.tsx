@@ -1,0 +1,60 @@
+// The tab bar: line icons over labels, with the mini player above it.
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../ui/Icon';
+import { MiniPlayer } from '../ui/listen/MiniPlayer';
+import type { TabName } from '../ui/routes';
+import { Text } from '../ui/Text';
+import { themedStyles } from '../ui/theme/theme';
+import { Touchable } from '../ui/Touchable';
+import { tabIcons } from './screenList';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.bottom}>
+      <MiniPlayer />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {state.routes.map(({ key, name }, index) => (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={index === state.index}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.icon, index === state.index && styles.activeIcon]}>
+              <Icon name={tabIcons[name as TabName]} size={24} />
+            </View>
+            <Text
+              size="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={index === state.index && styles.activeLabel}
+            >
+              {t(`tabs.${name as TabName}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bottom: { backgroundColor: palette.sheet },
+  bar: { flexDirection: 'row', justifyContent: 'center', backgroundColor: palette.card },
+  tab: { flex: 1, maxWidth: 140, height: 70, alignItems: 'center', gap: 2 },
+  icon: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 16 },
+  activeIcon: { backgroundColor: palette.well },
+  activeLabel: { fontWeight: '700' },
+}));

@@ -1,0 +1,17 @@
+// The entry point: one store, the app over it, and the services that work beside the screens.
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { deviceStorage } from '../device/keyValue';
+import { createStore } from '../state/store';
+import { App } from './App';
+import { startListening } from './services/listening';
+import { startReminders } from './services/reminders';
+import { startWidgets } from './services/widgets';
+
+const store = createStore(deviceStorage);
+
+registerRootComponent(() => createElement(App, { store }));
+
+startListening(store);
+startReminders(store);
+startWidgets(store);

@@ -1,0 +1,23 @@
+// Every screen with its link.
+import { MoreScreen } from '../../screens/more/MoreScreen';
+import { NotFound } from '../../ui/NotFound';
+import { dhikrRoutes } from './dhikr';
+import { goalsRoutes } from './goals';
+import { listenRoutes } from './listen';
+import { prayerRoutes } from './prayer';
+import { remindersRoutes } from './reminders';
+import type { Routes } from './route';
+import { savedRoutes } from './saved';
+import { searchRoutes } from './search';
+
+export const routes: Routes = {
+  More: { path: 'vise', component: MoreScreen },
+  ...searchRoutes,
+  ...savedRoutes,
+  ...prayerRoutes,
+  ...remindersRoutes,
+  ...listenRoutes,
+  ...goalsRoutes,
+  ...dhikrRoutes,
+  NotFound: { path: '*', component: NotFound },
+};

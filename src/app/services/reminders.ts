@@ -1,0 +1,3 @@
+import type { AppStore } from '../../state/types';
+
+export function startReminders(_store: AppStore): void {}

@@ -1,0 +1,97 @@
+// The centred dialog: its title is a pill on the top edge, and a pill closes it. It shows while it is mounted.
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { Text } from './Text';
+import { themedStyles } from './theme/theme';
+import { useReducedMotion } from './useReducedMotion';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** The main button; beside it the closing one reads "Odustani". */
+  confirm?: { label: string; onPress(): void; testID?: string };
+  /** Stays in sight above the scrolling content. */
+  pinned?: ReactNode;
+  children: ReactNode;
+}
+
+export function Dialog({ title, onClose, confirm, pinned, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.card, { marginTop: top + 36, marginBottom: bottom + 16 }]}>
+          <View style={styles.title}>
+            <Text role="heading" size="label" centered>
+              {title}
+            </Text>
+          </View>
+          {pinned}
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          <View style={styles.buttons}>
+            <Button label={t(confirm ? 'cancel' : 'close')} onPress={onClose} testID="dialog-close" />
+            {confirm && <Button primary testID="dialog-confirm" {...confirm} />}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    backgroundColor: '#00000073',
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 460,
+    gap: 12,
+    paddingBottom: 14,
+    borderRadius: 20,
+    backgroundColor: palette.card,
+  },
+  title: {
+    alignSelf: 'center',
+    maxWidth: '86%',
+    marginTop: -20,
+    paddingHorizontal: 22,
+    paddingVertical: 11,
+    borderRadius: 22,
+    backgroundColor: palette.well,
+  },
+  scroll: { flexGrow: 0 },
+  content: { gap: 12, paddingHorizontal: 18 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: 18,
+  },
+}));

@@ -1,0 +1,45 @@
+// A list row: an icon or badge, a title over its detail, and a chevron or the row's own buttons.
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { themedStyles } from './theme/theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Stands beside the row's target, not inside it, so it may hold buttons. */
+  trailing?: ReactNode;
+  onPress(): void;
+  testID?: string;
+}
+
+export function Row({ title, detail, icon, leading, trailing, onPress, testID }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={onPress} testID={testID} style={styles.target}>
+        {icon ? <Icon name={icon} size={24} /> : leading}
+        <View style={styles.texts}>
+          <Text size="label">{title}</Text>
+          {detail ? (
+            <Text size="caption" tone="soft">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {trailing === undefined && <Icon name="chevron-forward" size={18} />}
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: palette.line },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 56, paddingVertical: 8 },
+  texts: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,43 @@
+// One setting: an icon-and-label pill over its control.
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { themedStyles } from './theme/theme';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  value?: string;
+  children: ReactNode;
+}
+
+export function Setting({ icon, label, value, children }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.setting}>
+      <View style={styles.pill}>
+        <Icon name={icon} size={20} />
+        <Text size="label" style={styles.label}>
+          {label}
+        </Text>
+        {value !== undefined && <Text size="label">{value}</Text>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  setting: { gap: 8, paddingBottom: 12, borderBottomWidth: 1, borderColor: palette.line },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    borderRadius: 20,
+    backgroundColor: palette.card,
+  },
+  label: { flex: 1 },
+}));

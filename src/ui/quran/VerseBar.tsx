@@ -1,0 +1,43 @@
+// The slim gradient bar under a verse: its number in a white disc, and its actions at the other end.
+import type { ReactElement, ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import { refOf, type VerseId } from '../../domain/quran/verses';
+import { gradientOf, themedStyles, TOUCH } from '../theme/theme';
+
+export function VerseBar({ verse, children }: { verse: VerseId; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <Text maxFontSizeMultiplier={1.4} style={styles.disc}>
+        {refOf(verse).ayah}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  // The buttons keep their full height, and overhang the bar.
+  bar: {
+    ...gradientOf(palette),
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: TOUCH - 6,
+    paddingLeft: 10,
+    paddingRight: 2,
+    borderRadius: 10,
+  },
+  disc: {
+    minWidth: 26,
+    marginRight: 'auto',
+    paddingHorizontal: 5,
+    overflow: 'hidden',
+    borderRadius: 13,
+    backgroundColor: palette.chosen,
+    color: palette.onChosen,
+    fontSize: 13,
+    fontWeight: '700',
+    lineHeight: 26,
+    textAlign: 'center',
+  },
+}));

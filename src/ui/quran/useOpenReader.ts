@@ -1,0 +1,40 @@
+// The ways into the Reader. Each has its own effect on the saved places.
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import { pageOf, pageRange, type Page } from '../../domain/quran/pages';
+import type { VerseId } from '../../domain/quran/verses';
+import { useAppStore } from '../../state/hooks';
+import { placeOpened, selectMode, type Mode } from '../../state/places';
+import { reciteFrom } from '../../state/recitation';
+import type { ReaderParams } from '../routes';
+import { pageParams, verseParams } from './readerLink';
+
+interface OpenReader {
+  /** A place that starts at this verse. In Listening mode the recitation starts there too. */
+  openAt(verse: VerseId, mode?: Mode): void;
+  /** A place on this page: the one that is there already, or a new one. */
+  openPage(page: Page, mode?: Mode): void;
+  /** Shows one verse, and saves nothing until a page is turned. */
+  lookUp(verse: VerseId): void;
+}
+
+/** Without a `mode`, the index's Reading/Listening toggle decides. */
+export function useOpenReader(): OpenReader {
+  const navigation = useNavigation();
+  const store = useAppStore();
+  return useMemo(() => {
+    const push = (params: ReaderParams): void => navigation.dispatch(StackActions.push('Reader', params));
+    const openAt: OpenReader['openAt'] = (verse, mode = selectMode(store.getState())) => {
+      store.dispatch(placeOpened({ mode, id: nanoid(), page: pageOf(verse), verse }));
+      if (mode === 'listen') store.dispatch(reciteFrom(verse));
+      push(pageParams(pageOf(verse), mode));
+    };
+    return {
+      openAt,
+      openPage: (page, mode = selectMode(store.getState())) =>
+        mode === 'listen' ? openAt(pageRange(page).first, mode) : push(pageParams(page, mode)),
+      lookUp: (verse) => push(verseParams(verse)),
+    };
+  }, [navigation, store]);
+}
