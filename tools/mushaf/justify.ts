@@ -21,8 +21,7 @@ const MIN_CLEARANCE = 0.08;
 /** The font draws this sign as a rule over the words of a prostration; neighbouring rules overlap to join. */
 const SAJDA_RULE = '\u06e4';
 
-export const shareRule = (a: Word, b: Word): boolean =>
-  a.text.includes(SAJDA_RULE) && b.text.includes(SAJDA_RULE);
+const shareRule = (a: Word, b: Word): boolean => a.text.includes(SAJDA_RULE) && b.text.includes(SAJDA_RULE);
 
 /**
  * Returns the line's setting at any looseness: 0 is natural, -1 the tightest allowed, and past 1 only

@@ -2,9 +2,9 @@
 import { IMAGE_HEIGHT, IMAGE_WIDTH, SIDE_MARGIN } from '../../src/domain/quran/mushaf';
 import { star } from './star';
 
-/** Opacities that fall on the images' alpha levels. */
-const WASH = 1 / 7;
-const SOFT = 4 / 7;
+/** The two lighter tones, as opacities. */
+export const WASH = 0.16;
+export const SOFT = 0.58;
 
 const line = (d: string, width: number, opacity: number = 1): string =>
   `<path d="${d}" fill="none" stroke="#000" stroke-width="${width}" stroke-opacity="${opacity}"/>`;
@@ -49,10 +49,11 @@ const flower = (r: number): string =>
 function lattice(id: string, region: string, r: number, columns: number, rows: number): string {
   const tile =
     fill(box(r, r) + star(r), WASH) + line(star(r), 1.6) + line(star(r * 0.8), 1, SOFT) + flower(r * 0.54);
-  const cell = tile + at(r, r, fill(diamond(r * 0.17), SOFT));
-  const cells = repeat(columns * rows, (index) =>
-    at((2 * (index % columns) - columns + 1) * r, (2 * Math.floor(index / columns) - rows + 1) * r, cell),
-  );
+  const grid = (across: number, down: number, cell: string): string =>
+    repeat(across * down, (index) =>
+      at((2 * (index % across) - across + 1) * r, (2 * Math.floor(index / across) - down + 1) * r, cell),
+    );
+  const cells = grid(columns, rows, tile) + grid(columns + 1, rows + 1, fill(diamond(r * 0.17), SOFT));
   return `<clipPath id="${id}"><path d="${region}" clip-rule="evenodd"/></clipPath><g clip-path="url(#${id})">${cells}</g>`;
 }
 
@@ -64,9 +65,9 @@ export function titleFrame(y: number): string {
   const w = IMAGE_WIDTH / 2 - SIDE_MARGIN;
   const r = 41;
   const panel = w - 7 - 6 * r;
-  const wing =
-    at(panel + 3 * r, 0, lattice(`band${y}`, box(3 * r, r), r, 3, 1)) +
-    at(panel, r, fill(`M0 ${-7}L7 0H-7Z`, SOFT));
+  // The lattice ends halfway through a pair of its diamonds.
+  const otherHalves = fill(`M${panel} ${-r}h-7l7 7ZM${panel} ${r}h-7l7-7Z`, SOFT);
+  const wing = at(panel + 3 * r, 0, lattice('band', box(3 * r, r), r, 3, 1)) + otherHalves;
   return at(
     IMAGE_WIDTH / 2,
     y,

@@ -1,6 +1,6 @@
 // Places a page's words on its image: chooses the type size, justifies the lines and keeps them apart.
 import { IMAGE_HEIGHT, IMAGE_WIDTH, LINE_HEIGHT, SIDE_MARGIN } from '../../src/domain/quran/mushaf';
-import { surahOf } from '../../src/domain/quran/verses';
+import { LAST_VERSE, surahOf } from '../../src/domain/quran/verses';
 import { STRIP } from './ink';
 import { justify, lineSetter, type Setting, type Word } from './justify';
 import type { Line } from './layout';
@@ -18,15 +18,15 @@ export interface SetLine {
 const MEASURE = IMAGE_WIDTH - 2 * SIDE_MARGIN;
 const BASELINE = 78;
 /** Type sizes, in pixels per em. */
-const SIZE = { least: 56, usual: 64, most: 69, opening: 66 };
+const SIZE = { least: 56, usual: 64, most: 69, opening: 64 };
 /** The width inside the frame of pages 1 and 2. */
 const OPENING_MEASURE = 880;
 /** Pixels that stay free between the ink of two lines. */
 const LINE_CLEARANCE = 3;
-/** A surah's closing line is centred if it would fill less of the measure than this, in em. */
+/** A surah's closing line is centred if it is naturally narrower than this, in em. */
 const SHORT_LINE = 12;
 /** Looseness of centred lines. */
-const RELAXED = 0.35;
+const RELAXED = 0.25;
 
 export const isOpening = (lines: unknown[]): boolean => lines.length < 15;
 
@@ -36,13 +36,11 @@ function wordsOf(line: Line, shape: Shaper): Word[] {
   return items.map((item) => ({ ...item, shape: shape(item.text) }));
 }
 
-/** Whether the line ends within its surah's last verse and the surah ends on this line or the next. */
-function closesSurah(line: Line, next: Line | undefined): boolean {
-  const last = line.kind === 'text' ? line.items.at(-1)! : undefined;
-  if (!last || last.verse < surahOf(last.verse).last - 1) return false;
-  const endsSurah = last.rosette && last.verse === surahOf(last.verse).last;
-  // The print tapers the Quran's last two lines.
-  return endsSurah || (surahOf(last.verse).number === 114 && next !== undefined);
+/** Whether the line ends a surah. The print also tapers the Quran's last line but one. */
+function closesSurah(line: Line): boolean {
+  if (line.kind !== 'text') return false;
+  const { verse, rosette } = line.items.at(-1)!;
+  return rosette && (verse === surahOf(verse).last || verse === LAST_VERSE - 1);
 }
 
 /** The lowest or the highest ink of a line in each column of pixels, widened by the clearance. */
@@ -74,11 +72,11 @@ export function typesetPage(lines: Line[], shape: Shaper): SetLine[] {
   const opening = isOpening(lines);
   const measure = opening ? OPENING_MEASURE : MEASURE;
   const firstTop = (IMAGE_HEIGHT - lines.length * LINE_HEIGHT) / 2;
-  const rows = lines.map((line, index) => {
+  const rows = lines.map((line) => {
     const words = wordsOf(line, shape);
     const setAt = words.length > 0 ? lineSetter(words) : (): Setting => ({ words: [], width: 0 });
     const natural = setAt(0).width;
-    const short = closesSurah(line, lines[index + 1]) && natural < SHORT_LINE;
+    const short = closesSurah(line) && natural < SHORT_LINE;
     return { line, words, setAt, natural, justified: line.kind === 'text' && !opening && !short };
   });
 
