@@ -1,0 +1,37 @@
+// The duas, dhikrs and recordings that the user has favourited. Verses are bookmarks instead.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { defineSubject } from './storage/subject';
+import type { RootState } from './types';
+
+/** `content` is a dua or dhikr of the catalog, `audio` one of its recordings. */
+const favouriteSchema = v.object({ refType: v.picklist(['content', 'audio']), refId: v.string() });
+
+export type Favourite = v.InferOutput<typeof favouriteSchema>;
+
+const same = (a: Favourite, b: Favourite): boolean => a.refType === b.refType && a.refId === b.refId;
+
+const slice = createSlice({
+  name: 'favourites',
+  initialState: [] as Favourite[],
+  reducers: {
+    favouriteAdded: (all, { payload }: PayloadAction<Favourite>) => [
+      payload,
+      ...all.filter((other) => !same(other, payload)),
+    ],
+    favouriteRemoved: (all, { payload }: PayloadAction<Favourite>) =>
+      all.filter((other) => !same(other, payload)),
+  },
+});
+
+export const { favouriteAdded, favouriteRemoved } = slice.actions;
+
+const favourites = defineSubject(slice, { schema: v.array(favouriteSchema) });
+
+/** The newest first. Some may name items that the catalog no longer has. */
+export const selectFavourites = favourites.select;
+
+export const selectFavouritesLoaded = favourites.isLoaded;
+
+export const selectIsFavourite = (state: RootState, favourite: Favourite): boolean =>
+  selectFavourites(state).some((other) => same(other, favourite));
