@@ -1,0 +1,26 @@
+// Where a surah was revealed: the Kaaba for Mecca, the Prophet's Mosque for Medina.
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { usePalette } from '../theme/theme';
+
+const KAABA = [
+  'M16 3.5 27.5 7.6 16 11.7 4.5 7.6z',
+  'M3.5 8.6l12 4.3v2.6l-12-4.3zM28.5 8.6l-12 4.3v2.6l12-4.3z',
+  'M3.5 13.2l12 4.3V30l-12-4.3z',
+  'M28.5 13.2l-12 4.3V30l5-1.8v-7.4l3.6-1.3v7.4l3.4-1.2z',
+].join('');
+
+const MOSQUE = [
+  'M11.5 5.5h1V9c3.5 2 7.5 4.5 7.5 9.5 0 .9-.2 1.7-.5 2.5h-15c-.3-.8-.5-1.6-.5-2.5 0-5 4-7.5 7.5-9.5z',
+  'M2 22.2h20V30h-8v-3a2 2 0 0 0-4 0v3H2z',
+  'M26.5 1l1.7 5.5h-3.4zM25 7.4h3V11h1.5v1.6h-6V11H25z',
+  'M24.6 13.5h3.8V18H30v1.6h-7V18h1.6zM24.2 20.5h4.6V30h-4.6z',
+].join('');
+
+export function OriginPictogram({ meccan }: { meccan: boolean }): ReactElement {
+  return (
+    <Svg aria-hidden width={30} height={30} viewBox="0 0 32 32">
+      <Path d={meccan ? KAABA : MOSQUE} fill={usePalette().text} />
+    </Svg>
+  );
+}
