@@ -1,0 +1,37 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { loadContent } from './load';
+
+const question = (id: string) => ({ id, type: 'qa', title: 'Pitanje?', body: 'Odgovor.' });
+
+let dir: string;
+const write = (name: string, items: unknown[]) => writeFileSync(join(dir, name), JSON.stringify(items));
+
+beforeEach(() => {
+  dir = mkdtempSync(join(tmpdir(), 'content-'));
+});
+afterEach(() => rmSync(dir, { recursive: true }));
+
+test('reads files in the order of their names and keeps the order within each', () => {
+  write('b.json', [question('third')]);
+  write('a.json', [question('second'), question('first')]);
+  expect(loadContent(dir).map(({ id }) => id)).toEqual(['second', 'first', 'third']);
+});
+
+test('refuses an id that two files share', () => {
+  write('a.json', [question('same')]);
+  write('b.json', [question('same')]);
+  expect(() => loadContent(dir)).toThrow('Two content items have the id "same"');
+});
+
+test('names the file and the place of an invalid item', () => {
+  const verses = { surah: 1, from: 8, to: 8 };
+  write('a.json', [question('fine'), { id: 'wrong', type: 'ayah', title: 'Ajet', verses }]);
+  expect(() => loadContent(dir)).toThrow(/a\.json[^]*no verses 1:8-8[^]*1\.verses/);
+});
+
+test('names a file that is not JSON', () => {
+  writeFileSync(join(dir, 'broken.json'), '[{');
+  expect(() => loadContent(dir)).toThrow('broken.json is not valid content');
+});
