@@ -1,0 +1,38 @@
+// The user's notes: at most one for a verse, stored under that verse's id.
+import { createSelector } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { isVerseId, type VerseId } from '../domain/quran/verses';
+import { defineRecords } from './storage/records';
+import type { AppThunk } from './types';
+
+const schema = v.object({
+  /** Empty until the note is first saved. */
+  text: v.string(),
+  /** What was typed since. It shares the note's record, so that saving is a single write. */
+  draft: v.optional(v.string()),
+  updatedAt: v.number(),
+});
+
+export type Note = v.InferOutput<typeof schema>;
+
+export const notes = defineRecords<Note>('notes', { schema });
+
+/** In the mushaf's order; undefined until `notes.list` has finished. */
+export const selectNotedVerses = createSelector(
+  [notes.selectIds],
+  (ids) => ids && Object.keys(ids).map(Number).filter(isVerseId),
+);
+
+/** Keeps unsaved typing. Typing the saved text again leaves no draft. */
+export const draftNote = (verse: VerseId, draft: string): AppThunk<Promise<void>> =>
+  notes.update(String(verse), (note) => {
+    const { text, updatedAt } = note ?? { text: '', updatedAt: Date.now() };
+    if (text === '' && draft.trim() === '') return null;
+    return draft === text ? { text, updatedAt } : { text, draft, updatedAt };
+  });
+
+export const saveNote = (verse: VerseId, text: string): AppThunk<Promise<void>> =>
+  notes.update(String(verse), () => ({ text, updatedAt: Date.now() }));
+
+export const deleteNote = (verse: VerseId): AppThunk<Promise<void>> =>
+  notes.update(String(verse), () => null);
