@@ -1,0 +1,49 @@
+// Calendar days, counted without clocks so that summer time cannot skip or repeat one.
+
+/** A day as `YYYY-MM-DD`. Days compare and sort as strings. */
+export type IsoDay = string;
+
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
+
+export interface DayParts {
+  year: number;
+  /** 1 to 12. */
+  month: number;
+  day: number;
+}
+
+const utcDay = (at: number): IsoDay => new Date(at).toISOString().slice(0, 10);
+
+export const utcMidnight = (day: IsoDay): number => Date.parse(day);
+
+/** A month or day past its end carries over, as in `Date`. */
+export const dayFrom = ({ year, month, day }: DayParts): IsoDay => utcDay(Date.UTC(year, month - 1, day));
+
+export const partsOf = (day: IsoDay): DayParts => ({
+  year: Number(day.slice(0, 4)),
+  month: Number(day.slice(5, 7)),
+  day: Number(day.slice(8, 10)),
+});
+
+/** The day on the device's own calendar. */
+export function localDay(at: number | Date = Date.now()): IsoDay {
+  const date = new Date(at);
+  return dayFrom({ year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() });
+}
+
+/** The moment when the device's clock shows `HH:mm` on a day. */
+export function localMoment(isoDay: IsoDay, clock: string): number {
+  const { year, month, day } = partsOf(isoDay);
+  return new Date(year, month - 1, day, Number(clock.slice(0, 2)), Number(clock.slice(3, 5))).getTime();
+}
+
+export const addDays = (day: IsoDay, count: number): IsoDay => utcDay(utcMidnight(day) + count * DAY);
+
+export const daysBetween = (from: IsoDay, to: IsoDay): number => (utcMidnight(to) - utcMidnight(from)) / DAY;
+
+export const daysFrom = (first: IsoDay, count: number): IsoDay[] =>
+  Array.from({ length: count }, (_, index) => addDays(first, index));
+
+/** 0 is Monday, 6 is Sunday. */
+export const weekdayOf = (day: IsoDay): number => (new Date(utcMidnight(day)).getUTCDay() + 6) % 7;

@@ -1,0 +1,63 @@
+// Finds cities by a typed name or by a position.
+import { COUNTRIES } from '../../locale/countries';
+import { foldLatin } from '../text/fold';
+import { CITIES, type City } from './cities';
+import type { Position } from './solar';
+
+/** Beyond this the nearest city's times can be two minutes or more off. */
+export const FAR_KM = 40;
+const EARTH_RADIUS_KM = 6371;
+
+const fold = (text: string): string =>
+  foldLatin(text).replace(/ø/g, 'o').replace(/ı/g, 'i').replace(/æ/g, 'ae').replace(/ß/g, 'ss');
+
+/** München is also typed as Muenchen, and Malmö as Malmoe. */
+const spelledOut = (name: string): string =>
+  name.replace(/ü/gi, 'ue').replace(/[öø]/gi, 'oe').replace(/ä/gi, 'ae').replace(/å/gi, 'aa');
+
+const joined = (text: string): string => text.replace(/ /g, '');
+
+interface Entry {
+  city: City;
+  names: string[];
+  words: string[];
+}
+
+let entries: Entry[] | undefined;
+
+function toEntry(city: City): Entry {
+  const names = [city.name, ...(city.aliases ?? [])].flatMap((name) => [name, spelledOut(name)]).map(fold);
+  const words = [...names, fold(COUNTRIES[city.country]), fold(city.country === 'BA' ? 'BiH' : '')];
+  return { city, names: names.map(joined), words: words.flatMap((name) => name.split(' ')) };
+}
+
+/** Best match first: the whole name, its start, the starts of its words and its country's, any part of it. */
+export function searchCities(query: string): readonly City[] {
+  if (query.trim() === '') return CITIES;
+  const typed = fold(query);
+  if (typed === '') return [];
+  const whole = joined(typed);
+  const parts = typed.split(' ');
+  const tests: ((entry: Entry) => boolean)[] = [
+    ({ names }) => names.includes(whole),
+    ({ names }) => names[0]!.startsWith(whole),
+    ({ names }) => names.some((name) => name.startsWith(whole)),
+    ({ words }) => parts.every((part) => words.some((word) => word.startsWith(part))),
+    ({ names }) => names.some((name) => name.includes(whole)),
+  ];
+  const all = (entries ??= CITIES.map(toEntry));
+  return [...new Set(tests.flatMap((test) => all.filter(test)))].map(({ city }) => city);
+}
+
+function distanceKm(from: Position, to: Position): number {
+  const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+  const haversine =
+    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * Math.sin(radians(to.lon - from.lon) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
+}
+
+export const nearestCity = (position: Position): { city: City; km: number } =>
+  CITIES.map((city) => ({ city, km: distanceKm(position, city) })).reduce((best, next) =>
+    next.km < best.km ? next : best,
+  );
