@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findBrowser } from './tools/lib/browser';
-import { appPort, appUrl, testBuild } from './tools/lib/testPorts';
+import { appPort, appUrl, hostPort, testBuild } from './tools/lib/testPorts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -17,5 +17,13 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: { executablePath: findBrowser() },
   },
-  webServer: { command: `tsx tools/serveBuild.ts ${testBuild} ${appPort}`, port: appPort },
+  webServer: [
+    { command: `tsx tools/serveBuild.ts ${testBuild} ${appPort}`, port: appPort },
+    {
+      command: `tsx host/serve.ts --port ${hostPort}`,
+      port: hostPort,
+      // Lets the fixture host remove its temporary folder.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
+    },
+  ],
 });

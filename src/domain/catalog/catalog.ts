@@ -6,6 +6,8 @@ import { contentItemSchema } from './content';
 /** The app refuses a larger catalog, so the publisher does too. */
 export const MAX_CATALOG_BYTES = 20_000_000;
 
+export const AUDIO_PATH = /^\/audio(?:\/[\w-]+)+\.\w+$/;
+
 const text = v.pipe(v.string(), v.nonEmpty());
 const count = v.pipe(v.number(), v.integer(), v.minValue(1));
 /** Safe in a link and as a file's name. */
@@ -17,7 +19,7 @@ const recording = {
   id,
   title: text,
   /** A path on the host, so no catalog can send the app elsewhere. The app's copy holds the full address. */
-  url: v.pipe(v.string(), v.regex(/^\/audio(\/[\w-]+)+\.\w+$/, 'Expected a path under /audio')),
+  url: v.pipe(v.string(), v.regex(AUDIO_PATH, 'Expected a path under /audio')),
   /** Of all the item's tracks together, as is `bytes`. */
   durationSec: duration,
   bytes: count,
