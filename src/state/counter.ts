@@ -1,6 +1,7 @@
 // The dhikr counter: which dhikr is being counted, and a count for each dhikr.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import type { Supplication } from '../domain/dhikr/supplications';
 import { defineRecords } from './storage/records';
 import { defineSubject } from './storage/subject';
 import type { AppThunk, RootState } from './types';
@@ -23,6 +24,12 @@ export type Count = v.InferOutput<typeof countSchema>;
 /** What a new counter counts. The bundled catalog has it under the same id. */
 export const FIRST_DHIKR: CountedDhikr = { id: 'subhanallah', name: 'Subhanallah', target: 33 };
 
+export const countedItem = ({ id, title, target }: Supplication): CountedDhikr => ({
+  id,
+  name: title,
+  target,
+});
+
 const NO_COUNT: Count = { count: 0, updatedAt: 0, merged: {} };
 
 const slice = createSlice({
@@ -30,8 +37,9 @@ const slice = createSlice({
   initialState: FIRST_DHIKR,
   reducers: {
     dhikrChosen: (_current, { payload }: PayloadAction<CountedDhikr>) => payload,
-    dhikrChanged: (current, { payload }: PayloadAction<CountedDhikr>) =>
-      current.id === payload.id ? payload : current,
+    dhikrChanged(current, { payload }: PayloadAction<CountedDhikr>) {
+      if (current.id === payload.id) Object.assign(current, payload);
+    },
     dhikrRemoved: (current, { payload: id }: PayloadAction<string>) =>
       current.id === id ? FIRST_DHIKR : current,
   },

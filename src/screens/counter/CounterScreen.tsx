@@ -1,0 +1,104 @@
+// The counter, on the dhikr last counted.
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { resetCount, selectCountedDhikr, selectCounterLoaded } from '../../state/counter';
+import { customDhikrs, deleteCustomDhikr } from '../../state/customDhikrs';
+import { useAppDispatch, useAppSelector, useRecord } from '../../state/hooks';
+import { Button } from '../../ui/Button';
+import { Confirm } from '../../ui/Confirm';
+import { Loading } from '../../ui/content/Loading';
+import { IconButton } from '../../ui/IconButton';
+import { contentStyles, Screen } from '../../ui/Screen';
+import { CountedText } from './CountedText';
+import { DhikrChooser } from './DhikrChooser';
+import { DhikrForm } from './DhikrForm';
+import { TapArea } from './TapArea';
+
+export function CounterScreen(): ReactElement {
+  const { t } = useTranslation('dhikr');
+  const dispatch = useAppDispatch();
+  const loaded = useAppSelector(selectCounterLoaded);
+  const dhikr = useAppSelector(selectCountedDhikr);
+  const own = useRecord(customDhikrs, dhikr.id);
+  const [dialog, open] = useState<'choose' | 'new' | 'edit' | 'delete' | 'reset'>();
+  const close = (): void => open(undefined);
+
+  // A tap before the load would go to the wrong dhikr.
+  if (!loaded) {
+    return (
+      <Screen title={t('counter.title')}>
+        <Loading />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      list
+      title={t('counter.title')}
+      action={
+        <IconButton
+          icon="refresh"
+          label={t('counter.reset')}
+          testID="counter-reset"
+          onPress={() => open('reset')}
+        />
+      }
+    >
+      <View style={[contentStyles.blocks, styles.fill]}>
+        <CountedText key={dhikr.id} dhikr={dhikr} meaning={own?.meaning} />
+        <TapArea dhikr={dhikr} />
+        <View style={styles.actions}>
+          <Button
+            icon="list"
+            label={t('counter.change')}
+            onPress={() => open('choose')}
+            style={styles.action}
+          />
+          <Button
+            icon="add"
+            label={t('custom.add')}
+            testID="dhikr-new"
+            onPress={() => open('new')}
+            style={styles.action}
+          />
+          {own && (
+            <View style={styles.own}>
+              <IconButton icon="create-outline" label={t('custom.edit')} onPress={() => open('edit')} />
+              <IconButton icon="trash-outline" label={t('custom.delete')} onPress={() => open('delete')} />
+            </View>
+          )}
+        </View>
+      </View>
+
+      {dialog === 'choose' && <DhikrChooser onClose={close} />}
+      {dialog === 'new' && <DhikrForm onClose={close} />}
+      {dialog === 'edit' && own && <DhikrForm edited={{ id: dhikr.id, dhikr: own }} onClose={close} />}
+      {dialog === 'delete' && (
+        <Confirm
+          title={t('custom.deleteTitle')}
+          message={t('custom.deleteMessage')}
+          confirmLabel={t('delete', { ns: 'common' })}
+          onConfirm={() => void dispatch(deleteCustomDhikr(dhikr.id))}
+          onClose={close}
+        />
+      )}
+      {dialog === 'reset' && (
+        <Confirm
+          title={t('counter.resetTitle')}
+          message={t('counter.resetMessage')}
+          confirmLabel={t('counter.reset')}
+          onConfirm={() => void dispatch(resetCount(dhikr.id))}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, paddingBottom: 14 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  action: { flexGrow: 1, paddingHorizontal: 10 },
+  own: { flexDirection: 'row' },
+});

@@ -1,0 +1,89 @@
+// "Moj zikr": the form for a new dhikr, or for changing one. Saving starts counting it.
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { StyleSheet } from 'react-native';
+import {
+  isBlank,
+  isTooLong,
+  MAX_CHARACTERS,
+  parseDraft,
+  TARGETS,
+  type CustomDhikr,
+  type DhikrDraft,
+} from '../../domain/dhikr/custom';
+import { saveCustomDhikr } from '../../state/customDhikrs';
+import { useAppDispatch } from '../../state/hooks';
+import { Confirm } from '../../ui/Confirm';
+import { Dialog } from '../../ui/Dialog';
+import { NumberField } from '../../ui/NumberField';
+import { TextField } from '../../ui/TextField';
+
+interface Props {
+  edited?: { id: string; dhikr: CustomDhikr };
+  onClose(): void;
+}
+
+const NEW_DHIKR: CustomDhikr = { text: '', meaning: '', target: 33 };
+
+export function DhikrForm({ edited, onClose }: Props): ReactElement {
+  const { t } = useTranslation('dhikr');
+  const dispatch = useAppDispatch();
+  const dhikr = edited?.dhikr ?? NEW_DHIKR;
+  const untouched: DhikrDraft = { ...dhikr, target: String(dhikr.target) };
+  const [draft, setDraft] = useState(untouched);
+  const [refused, setRefused] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+
+  const field = (name: keyof DhikrDraft): { value: string; onChangeText(value: string): void } => ({
+    value: draft[name],
+    onChangeText: (value) => setDraft((current) => ({ ...current, [name]: value })),
+  });
+  const lengthError = (text: string): string | undefined =>
+    isTooLong(text) ? t('custom.tooLong', { max: MAX_CHARACTERS }) : undefined;
+
+  const save = (): void => {
+    const parsed = parseDraft(draft);
+    if (!parsed) return setRefused(true);
+    void dispatch(saveCustomDhikr(parsed, edited?.id));
+    onClose();
+  };
+
+  return (
+    <Dialog
+      title={t('custom.title')}
+      onClose={() => (shallowEqual(draft, untouched) ? onClose() : setLeaving(true))}
+      confirm={{ label: t('save', { ns: 'common' }), onPress: save, testID: 'dhikr-save' }}
+    >
+      <TextField
+        {...field('text')}
+        multiline
+        label={t('custom.text')}
+        error={refused && isBlank(draft.text) ? t('custom.empty') : lengthError(draft.text)}
+        testID="dhikr-text"
+        style={styles.lines}
+      />
+      <TextField
+        {...field('meaning')}
+        multiline
+        label={t('custom.meaning')}
+        error={lengthError(draft.meaning)}
+        testID="dhikr-meaning"
+        style={styles.lines}
+      />
+      <NumberField {...field('target')} range={TARGETS} label={t('custom.target')} testID="dhikr-target" />
+      {leaving && (
+        <Confirm
+          title={t('custom.discardTitle')}
+          message={t('custom.discardMessage')}
+          confirmLabel={t('custom.discard')}
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+// A long text scrolls inside its field, which keeps the error under it in sight.
+const styles = StyleSheet.create({ lines: { minHeight: 68, maxHeight: 120 } });

@@ -1,0 +1,35 @@
+// The duas and dhikrs of one category.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { duaCategories } from '../../domain/catalog/content';
+import { supplicationsIn } from '../../domain/dhikr/supplications';
+import { ItemRow } from '../../ui/content/ItemRow';
+import { WithCatalog } from '../../ui/content/WithCatalog';
+import { EmptyState } from '../../ui/EmptyState';
+import { NotFound } from '../../ui/NotFound';
+import type { ScreenProps } from '../../ui/routes';
+import { Screen } from '../../ui/Screen';
+
+export function DhikrCategoryScreen({ route }: ScreenProps<'DhikrCategory'>): ReactElement {
+  const { t } = useTranslation('dhikr');
+  const category = duaCategories.find((known) => known === route.params.category);
+  if (!category) return <NotFound />;
+  return (
+    <Screen title={t(`categories.${category}`)}>
+      <WithCatalog>
+        {({ content }) => {
+          const items = supplicationsIn(content, category);
+          if (items.length === 0) return <EmptyState icon="leaf-outline" message={t('nothingYet')} />;
+          return (
+            <View>
+              {items.map((item, index) => (
+                <ItemRow key={item.id} item={item} number={index + 1} />
+              ))}
+            </View>
+          );
+        }}
+      </WithCatalog>
+    </Screen>
+  );
+}
