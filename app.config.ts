@@ -36,6 +36,7 @@ const config: ExpoConfig = {
     },
     permissions: android(['SCHEDULE_EXACT_ALARM']),
     blockedPermissions: android([
+      'ACCESS_FINE_LOCATION',
       'ACTIVITY_RECOGNITION',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',

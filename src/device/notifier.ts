@@ -1,17 +1,11 @@
 // Local notifications, on expo-notifications.
 import * as Notifications from 'expo-notifications';
+import type { Message } from '../domain/reminders/plan';
 import { toneFile, type Sound } from '../domain/reminders/sounds';
 import { i18n } from '../locale/i18n';
 
 /** `unavailable` is the browser's. */
 export type Permission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
-
-export interface Message {
-  title: string;
-  body: string;
-  /** What a tap opens. */
-  link: string;
-}
 
 export interface Notifier {
   schedule(kind: string, fireAt: number, sound: Sound, message: Message): Promise<void>;

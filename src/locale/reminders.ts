@@ -1,7 +1,6 @@
 // Strings of the reminders, their notifications and the qibla.
 export const reminders = {
   title: 'Podsjetnici',
-  prayers: 'Namaska vremena',
   others: 'Zikr i dnevni sadržaj',
   kinds: {
     morning: 'Jutarnji zikr',
@@ -30,8 +29,8 @@ export const reminders = {
   ago_other: 'Prije {{count}} minuta',
   estimated: 'procjena',
   onTime: 'Tačno na vrijeme',
-  before: '{{count}} min ranije',
-  after: '{{count}} min kasnije',
+  before: '{{minutes}} min ranije',
+  after: '{{minutes}} min kasnije',
   at: 'U {{time}}',
   edit: '{{name}}: {{summary}}. Promijeni',
   time: {
@@ -42,7 +41,6 @@ export const reminders = {
   offset: {
     label: 'Pomak u minutama',
     hint: 'Od −{{max}} (ranije) do +{{max}} (kasnije)',
-    error: 'Upiši cijeli broj od −{{max}} do +{{max}}.',
   },
   content: 'Sadržaj',
   sound: 'Zvuk',
@@ -64,7 +62,6 @@ export const reminders = {
     bearing: 'od sjevera, u smjeru kazaljke na satu',
     here: 'Prema tvojoj lokaciji',
     city: 'Prema gradu: {{city}}',
-    useLocation: 'Koristi lokaciju',
     noLocation: 'Lokacija nije dostupna, pa se smjer računa prema gradu.',
     points: { north: 'S', east: 'I', south: 'J', west: 'Z' },
     facing: 'Telefon je okrenut prema kibli',

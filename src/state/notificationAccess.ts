@@ -8,11 +8,13 @@ interface Access {
   /** Null until the system has answered. */
   permission: Permission | null;
   punctual: boolean;
+  /** When it last answered. Each answer renews the schedule. */
+  checkedAt: number;
   /** The system refused the last call, so reminders may be missing. */
   failed: boolean;
 }
 
-const initialState: Access = { permission: null, punctual: true, failed: false };
+const initialState: Access = { permission: null, punctual: true, checkedAt: 0, failed: false };
 
 const slice = createSlice({
   name: 'notificationAccess',
@@ -34,7 +36,7 @@ export const checkAccess =
     try {
       await request?.();
       const [permission, punctual] = await Promise.all([notifier.permissionState(), notifier.isPunctual()]);
-      dispatch(accessChanged({ permission, punctual }));
+      dispatch(accessChanged({ permission, punctual, checkedAt: Date.now() }));
       return permission;
     } catch {
       dispatch(accessChanged({ failed: true }));

@@ -1,3 +1,9 @@
+// Starts the reminders' scheduler, once the first screen is up.
 import type { AppStore } from '../../state/types';
+import { afterFirstScreen } from './afterFirstScreen';
 
-export function startReminders(_store: AppStore): void {}
+export function startReminders(store: AppStore): void {
+  void afterFirstScreen(store).then(async () =>
+    (await import('../../state/reminderScheduler')).startScheduler(store),
+  );
+}

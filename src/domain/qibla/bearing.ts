@@ -1,8 +1,5 @@
 // The direction of the Kaaba along the great circle.
-export interface Position {
-  lat: number;
-  lon: number;
-}
+import type { Position } from '../prayer/solar';
 
 const KAABA: Position = { lat: 21.4225, lon: 39.8262 };
 const { sin, cos, atan2, hypot, PI } = Math;

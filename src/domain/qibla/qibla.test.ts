@@ -1,4 +1,5 @@
 import { Coordinates, Qibla } from 'adhan';
+import { cityById } from '../prayer/cities';
 import { isInMecca, qiblaBearing } from './bearing';
 import { readCompass, turnBetween } from './compass';
 import { sampleFacing } from './testing/sample';
@@ -6,7 +7,7 @@ import { sampleFacing } from './testing/sample';
 const local = { declination: 0, microtesla: 48 };
 
 test('Sarajevo faces 134.7°', () => {
-  expect(qiblaBearing({ lat: 43.85, lon: 18.38 }).toFixed(1)).toBe('134.7');
+  expect(qiblaBearing(cityById('sarajevo')).toFixed(1)).toBe('134.7');
 });
 
 test("the bearing agrees with adhan's all over the globe", () => {

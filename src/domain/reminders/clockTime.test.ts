@@ -1,4 +1,4 @@
-import { parseClockTime, parseOffset } from './clockTime';
+import { parseClockTime } from './clockTime';
 
 test.each([
   ['7:5', '07:05'],
@@ -11,6 +11,7 @@ test.each([
   ['21:15 H', '21:15'],
   ['7', '07:00'],
   ['22 sata', '22:00'],
+  ['٠٧:٣٠', '07:30'],
   ['0', '00:00'],
   ['24:00', '00:00'],
 ])('the time "%s" reads as %s', (typed, time) => expect(parseClockTime(typed)).toBe(time));
@@ -18,17 +19,4 @@ test.each([
 test.each(['', '25', '24:01', '7:60', '12345', '7:30 pm', '-7', 'pola osam', '7:300', '1'.repeat(100_000)])(
   'text %# is no time',
   (typed) => expect(parseClockTime(typed)).toBeNull(),
-);
-
-test.each([
-  ['-10', -10],
-  ['− 10', -10],
-  ['+5', 5],
-  ['15 MIN', 15],
-  ['-0', 0],
-  ['-60', -60],
-])('the offset "%s" reads as %d', (typed, offset) => expect(parseOffset(typed)).toBe(offset));
-
-test.each(['', '-', '61', '-61', '2,5', '1 0', 'deset'])('"%s" is no offset', (typed) =>
-  expect(parseOffset(typed)).toBeNull(),
 );

@@ -1,0 +1,65 @@
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+
+const { notifier } = jest.requireActual('./notifier');
+const { openedLinks } = jest.requireActual('./openedLinks');
+const message = { title: 'Hadis dana', body: 'Otvori', link: 'kuranivaktija://danas/hadith' };
+const lastRequest = () => Notifications.scheduleNotificationAsync.mock.lastCall[0];
+
+test("changing a reminder's sound moves it to another Android channel", async () => {
+  const used = [];
+  for (const sound of ['system', 'zvono', 'melodija', 'silent']) {
+    await notifier.schedule('daily', 1000, sound, message);
+    const [id, channel] = Notifications.setNotificationChannelAsync.mock.lastCall;
+    expect(lastRequest().trigger).toEqual({ type: 'date', date: 1000, channelId: id });
+    used.push([id, channel.sound, lastRequest().content.sound]);
+  }
+  expect(used).toEqual([
+    ['reminders-system', undefined, true],
+    ['reminders-zvono', 'zvono.wav', 'zvono.wav'],
+    ['reminders-melodija', 'melodija.wav', 'melodija.wav'],
+    ['reminders-silent', null, false],
+  ]);
+});
+
+test.each([
+  ['allowed', { status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  ['iOS before asking', { status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+  ['Android 13 before asking', { status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  ['refused for good', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  ["off in Android's settings", { status: 'denied', granted: true, canAskAgain: true }, 'denied'],
+])('permission: %s', async (_name, response, state) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(response);
+  expect(await notifier.permissionState()).toBe(state);
+});
+
+test('a tap opens its link from a cold start, and in a running app', async () => {
+  await notifier.schedule('daily', 1000, 'system', message);
+  const tap = { notification: { request: lastRequest() } };
+  Notifications.getLastNotificationResponse.mockReturnValue(tap);
+  expect(await openedLinks.getInitialURL()).toBe(message.link);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+
+  const open = jest.fn();
+  openedLinks.subscribe(open);
+  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tap);
+  expect(open.mock.calls).toEqual([[message.link]]);
+});
+
+test('without a tap, the link that launched the app opens', async () => {
+  Notifications.getLastNotificationResponse.mockReturnValue(null);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('kuranivaktija://brojac');
+  expect(await openedLinks.getInitialURL()).toBe('kuranivaktija://brojac');
+});

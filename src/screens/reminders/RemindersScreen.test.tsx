@@ -1,0 +1,83 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { renderApp } from '../../app/testing/renderApp';
+import { arrivedBy, phone, resetPhone } from '../../device/testing/notifier';
+import { MINUTE } from '../../domain/calendar/days';
+import { clockIn } from '../../domain/calendar/zones';
+import { timesOn } from '../../domain/prayer/times';
+import { cityChosen, selectPrayerSetup } from '../../state/prayerSettings';
+import { startScheduler } from '../../state/reminderScheduler';
+
+jest.mock('../../device/notifier', () => jest.requireActual('../../device/testing/notifier'));
+
+async function open(system, storage?) {
+  resetPhone(system);
+  const app = await renderApp('/podsjetnici', storage);
+  await act(async () => {
+    app.store.dispatch(cityChosen({ cityId: 'sarajevo' }));
+    startScheduler(app.store);
+  });
+  await screen.findByText('Pred spavanje');
+  return app;
+}
+
+const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-02-10T09:00:00Z') }));
+
+test('Acceptance 10: Prayer reminder', async () => {
+  const { store } = await open({ permission: 'granted' });
+  await press('switch', 'Akšam');
+  await press('button', /^Akšam:/);
+  await fireEvent.changeText(screen.getByLabelText('Pomak u minutama'), '−10');
+  await press('button', 'Sačuvaj');
+
+  const maghrib = timesOn(selectPrayerSetup(store.getState()), '2027-02-10').maghrib.at;
+  await waitFor(() =>
+    expect(arrivedBy(maghrib - 10 * MINUTE)).toMatchObject([
+      { title: `Akšam u ${clockIn(maghrib, 'Europe/Sarajevo')}`, body: 'Za 10 minuta · Sarajevo' },
+    ]),
+  );
+  expect(arrivedBy(maghrib - 10 * MINUTE - 1)).toEqual([]);
+});
+
+test('denied permission disables all ten switches, and the banner opens the settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await open({ permission: 'denied' });
+  expect(screen.getAllByRole('switch', { disabled: true })).toHaveLength(10);
+  await press('button', 'Otvori postavke');
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('the first switch asks for permission, and a refusal shows the banner', async () => {
+  await open({ answer: 'denied' });
+  expect(screen.queryByTestId('reminders-notice')).toBeNull();
+  await press('switch', 'Zora');
+  expect(await screen.findByText(/Obavijesti su isključene/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Zora' })).not.toBeChecked();
+  expect(phone.scheduled).toEqual([]);
+});
+
+test('a phone that may deliver late says so until exact alarms are allowed', async () => {
+  await open({ permission: 'granted', punctual: false });
+  await press('switch', 'Zora');
+  expect(screen.getByText(/sa zakašnjenjem/)).toBeOnTheScreen();
+  await press('button', 'Dozvoli');
+  await waitFor(() => expect(screen.queryByTestId('reminders-notice')).toBeNull());
+});
+
+test('time, content and sound are scheduled, and survive a restart', async () => {
+  const { storage, unmount } = await open({});
+  await press('switch', 'Dnevni sadržaj');
+  await press('button', /^Dnevni sadržaj:/);
+  await fireEvent.changeText(screen.getByLabelText('Vrijeme'), '7.5');
+  await press('radio', 'Dova dana');
+  await press('radio', 'Zvono');
+  await press('button', 'Sačuvaj');
+  await unmount();
+
+  await open({ permission: 'granted' }, storage);
+  expect(screen.getByText('U 07:05 · Dova dana · Zvono')).toBeOnTheScreen();
+  await waitFor(() => expect(phone.scheduled).toHaveLength(7));
+  expect(phone.scheduled[0]).toMatchObject({ sound: 'zvono', link: 'kuranivaktija://danas/dua' });
+});
