@@ -2,7 +2,7 @@
 import { COUNTRIES } from '../../locale/countries';
 import { foldLatin } from '../text/fold';
 import { CITIES, type City } from './cities';
-import type { Position } from './solar';
+import { toRadians, type Position } from './solar';
 
 /** Beyond this the nearest city's times can be two minutes or more off. */
 export const FAR_KM = 40;
@@ -50,10 +50,11 @@ export function searchCities(query: string): readonly City[] {
 }
 
 function distanceKm(from: Position, to: Position): number {
-  const radians = (degrees: number): number => (degrees * Math.PI) / 180;
   const haversine =
-    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * Math.sin(radians(to.lon - from.lon) / 2) ** 2;
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
 
