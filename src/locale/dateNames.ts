@@ -16,6 +16,8 @@ export const MONTHS = [
 
 export const WEEKDAYS = ['ponedjeljak', 'utorak', 'srijeda', 'četvrtak', 'petak', 'subota', 'nedjelja'];
 
+export const SHORT_WEEKDAYS = ['pon', 'uto', 'sri', 'čet', 'pet', 'sub', 'ned'];
+
 export const HIJRI_MONTHS = [
   'muharrem',
   'safer',

@@ -34,6 +34,11 @@ const schema = v.object({
 
 export type PrayerSettings = v.InferOutput<typeof schema>;
 
+export interface CityChoice {
+  cityId: string;
+  useLocation?: boolean;
+}
+
 const initialState: PrayerSettings = {
   cityId: null,
   useLocation: false,
@@ -46,7 +51,7 @@ const slice = createSlice({
   name: 'prayerSettings',
   initialState,
   reducers: {
-    cityChosen(state, { payload }: PayloadAction<{ cityId: string; useLocation?: boolean }>) {
+    cityChosen(state, { payload }: PayloadAction<CityChoice>) {
       state.cityId = payload.cityId;
       state.useLocation = payload.useLocation ?? false;
     },

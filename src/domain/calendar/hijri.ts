@@ -24,6 +24,13 @@ export function hijriOf(isoDay: IsoDay, correction: number): DayParts {
 export const formatHijri = ({ year, month, day }: DayParts): string =>
   `${day}. ${HIJRI_MONTHS[month - 1]} ${year}.`;
 
+/** `redžeb – ša'ban 1448.` */
+export function formatHijriMonths(first: DayParts, last: DayParts): string {
+  const end = `${HIJRI_MONTHS[last.month - 1]} ${last.year}.`;
+  if (first.month === last.month) return end;
+  return `${HIJRI_MONTHS[first.month - 1]}${first.year === last.year ? '' : ` ${first.year}.`} – ${end}`;
+}
+
 /** The days of the Ramadan that `from` is in, or else of the next one. */
 export function ramadanDays(from: IsoDay, correction: number): IsoDay[] {
   let inside = from;

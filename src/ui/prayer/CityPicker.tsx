@@ -2,20 +2,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { City } from '../../domain/prayer/cities';
 import { searchCities } from '../../domain/prayer/findCity';
 import { COUNTRIES } from '../../locale/countries';
+import type { CityChoice } from '../../state/prayerSettings';
 import { EmptyState } from '../EmptyState';
 import { Row } from '../Row';
 import { contentStyles } from '../Screen';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 import { NearestCity } from './NearestCity';
-
-export interface CityChoice {
-  city: City;
-  useLocation: boolean;
-}
 
 interface Props {
   /** Says why a city is needed. */
@@ -45,7 +40,7 @@ export function CityPicker({ intro, onChoose }: Props): ReactElement {
             <View style={styles.header}>
               {searching ? <EmptyState icon="search-outline" message={t('noMatch')} /> : null}
               {!searching && intro ? <Text centered>{intro}</Text> : null}
-              <NearestCity onFound={(city) => onChoose({ city, useLocation: true })} />
+              <NearestCity onFound={(city) => onChoose({ cityId: city.id, useLocation: true })} />
             </View>
           )
         }
@@ -54,7 +49,7 @@ export function CityPicker({ intro, onChoose }: Props): ReactElement {
             testID="city-option"
             title={city.name}
             detail={[city.aliases?.[0], COUNTRIES[city.country]].filter(Boolean).join(' · ')}
-            onPress={() => onChoose({ city, useLocation: false })}
+            onPress={() => onChoose({ cityId: city.id })}
           />
         )}
       />

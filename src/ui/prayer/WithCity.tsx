@@ -21,10 +21,7 @@ export function WithCity({ title, children }: Props): ReactElement {
   if (setup) return children(setup);
   return (
     <Screen list title={title}>
-      <CityPicker
-        intro={t('city.needed')}
-        onChoose={({ city, useLocation }) => dispatch(cityChosen({ cityId: city.id, useLocation }))}
-      />
+      <CityPicker intro={t('city.needed')} onChoose={(choice) => dispatch(cityChosen(choice))} />
     </Screen>
   );
 }

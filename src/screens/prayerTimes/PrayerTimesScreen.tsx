@@ -1,0 +1,40 @@
+// The vaktija: seven days of times, the city, and the prayers' reminders.
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addDays, daysFrom } from '../../domain/calendar/days';
+import { formatDate, formatDayAndMonth } from '../../domain/calendar/format';
+import { PRAYERS } from '../../domain/prayer/prayers';
+import type { PrayerSetup } from '../../domain/prayer/times';
+import { CityRow } from '../../ui/prayer/CityRow';
+import { PeriodBar } from '../../ui/prayer/PeriodBar';
+import { TimesTable } from '../../ui/prayer/TimesTable';
+import { WithCity } from '../../ui/prayer/WithCity';
+import { Screen } from '../../ui/Screen';
+import { useToday } from '../../ui/useToday';
+
+function Week({ setup }: { setup: PrayerSetup }): ReactElement {
+  const { t } = useTranslation('prayer');
+  const [weeksAhead, setWeeksAhead] = useState(0);
+  const first = addDays(useToday(setup.city.tz), weeksAhead * 7);
+  const columns = PRAYERS.map((prayer) => ({
+    prayer,
+    label: t(prayer === 'sunrise' ? 'week.sunrise' : `names.${prayer}`),
+  }));
+  return (
+    <Screen title={t('week.title')}>
+      <CityRow />
+      <PeriodBar
+        title={`${formatDayAndMonth(first)} – ${formatDate(addDays(first, 6))}`}
+        previousLabel={t('week.previous')}
+        nextLabel={t('week.next')}
+        onStep={(step) => setWeeksAhead(weeksAhead + step)}
+      />
+      <TimesTable setup={setup} days={daysFrom(first, 7)} columns={columns} />
+    </Screen>
+  );
+}
+
+export function PrayerTimesScreen(): ReactElement {
+  const { t } = useTranslation('prayer');
+  return <WithCity title={t('week.title')}>{(setup) => <Week setup={setup} />}</WithCity>;
+}
