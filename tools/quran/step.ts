@@ -26,6 +26,7 @@ export const step: Step = {
       hizbStarts: HizbQuarterList.slice(1).filter((_, quarter) => quarter % 4 === 0),
       sajdas: SajdaList,
       basmala: arabic[0],
+      basmalaTranslation: bosnian[0],
     };
     writeFileSync(join(outDir, 'tables.json'), JSON.stringify(tables));
 

@@ -1,5 +1,6 @@
 // Every screen with its link.
 import { MoreScreen } from '../../screens/more/MoreScreen';
+import { ReaderScreen } from '../../screens/reader/ReaderScreen';
 import { NotFound } from '../../ui/NotFound';
 import { dhikrRoutes } from './dhikr';
 import { goalsRoutes } from './goals';
@@ -12,6 +13,7 @@ import { searchRoutes } from './search';
 
 export const routes: Routes = {
   More: { path: 'vise', component: MoreScreen },
+  Reader: { path: 'kuran/:scope/:number', component: ReaderScreen },
   ...searchRoutes,
   ...savedRoutes,
   ...prayerRoutes,

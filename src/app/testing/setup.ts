@@ -7,3 +7,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('../../../generated/config/config', () => ({ contentHost: null }));
+jest.mock('../../device/catalogFile', () => jest.requireActual('../../device/testing/catalogFile'));
+jest.mock('../../device/notifier', () => jest.requireActual('../../device/testing/notifier'));
+jest.mock('../../device/openedLinks', () => ({ openedLinks: {} }));

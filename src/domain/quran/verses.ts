@@ -35,6 +35,7 @@ export const LAST_VERSE = surahs[surahs.length - 1]!.last;
 
 /** The text of 1:1, which also heads every surah that `hasBasmalaHeading`. */
 export const BASMALA: string = tables.basmala;
+export const BASMALA_TRANSLATION: string = tables.basmalaTranslation;
 
 const surahStarts = surahs.map((surah) => surah.first);
 

@@ -12,14 +12,14 @@ interface Props extends Omit<TextProps, 'children'> {
 }
 
 /** The font's stacked marks reach this far; a tighter line would clip them. */
-const LINE_HEIGHT = 2;
+export const QURAN_LINE_HEIGHT = 2;
 
 export function QuranText({ text, verse, size, color, style, ...rest }: Props): ReactElement {
   return (
     <Text
       accessibilityLanguage="ar"
       {...rest}
-      style={[styles.text, { color, fontSize: size, lineHeight: size * LINE_HEIGHT }, style]}
+      style={[styles.text, { color, fontSize: size, lineHeight: size * QURAN_LINE_HEIGHT }, style]}
     >
       {verse === undefined ? text : `${text}\u00a0${rosetteOf(verse)}`}
     </Text>

@@ -1,0 +1,39 @@
+// Reads the Reader's link: what it opens, or why it opens nothing.
+import { LAST_PAGE, toPage, type Page } from '../../domain/quran/pages';
+import { findSurah, findVerse, surahs, type VerseId } from '../../domain/quran/verses';
+import { i18n } from '../../locale/i18n';
+import type { Mode } from '../../state/places';
+import type { ReadingSettings } from '../../state/readingSettings';
+import { LISTENING, PAGE_SCOPE } from '../../ui/quran/readerLink';
+import type { ReaderParams } from '../../ui/routes';
+
+export type Entry = { page: Page; mode: Mode } | { verse: VerseId };
+
+const clean = (text: string | undefined): string =>
+  String(text ?? '')
+    .trim()
+    .toLowerCase();
+const wholeNumber = (text: string): number | undefined =>
+  /^\d{1,9}$/.test(clean(text)) ? Number(text) : undefined;
+
+export function readEntry({ scope, number, nacin }: ReaderParams): Entry | { problem: string } {
+  const value = wholeNumber(number);
+  if (clean(scope) === PAGE_SCOPE) {
+    const page = toPage(value ?? 0);
+    if (!page) return { problem: i18n.t('reader:badLink.page', { last: LAST_PAGE }) };
+    return { page, mode: clean(nacin) === LISTENING ? 'listen' : 'read' };
+  }
+  const surah = findSurah(wholeNumber(scope) ?? 0);
+  if (!surah) return { problem: i18n.t('reader:badLink.surah', { last: surahs.length }) };
+  const verse = findVerse(surah.number, value ?? 0);
+  const verses = i18n.t('verses', { count: surah.length });
+  return verse ? { verse } : { problem: i18n.t('reader:badLink.verse', { surah: surah.name, verses }) };
+}
+
+const views = new Map<string, ReadingSettings['view']>([
+  ['tekst', 'text'],
+  ['mushaf', 'mushaf'],
+]);
+
+export const readView = ({ prikaz }: ReaderParams): ReadingSettings['view'] | undefined =>
+  views.get(clean(prikaz));

@@ -1,0 +1,61 @@
+// The round buttons on the frame's top corners: the translation of the page's top verse, and its bookmark.
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { pageRange, type Page } from '../../../domain/quran/pages';
+import { reader } from '../../../locale/reader';
+import { useAppDispatch } from '../../../state/hooks';
+import { toggleBookmark } from '../../../state/verseMarks';
+import { Icon, type IconName } from '../../../ui/Icon';
+import { themedStyles, usePalette } from '../../../ui/theme/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { useSession } from '../useSession';
+import { useVerseMarks } from '../useVerseMarks';
+
+export function CornerButtons({ page }: { page: Page }): ReactElement {
+  const styles = useStyles();
+  const { accentInk } = usePalette();
+  const session = useSession();
+  const dispatch = useAppDispatch();
+  const { first } = pageRange(page);
+  const { bookmarked } = useVerseMarks(first);
+
+  const button = (
+    side: 'left' | 'right',
+    icon: IconName,
+    label: string,
+    onPress: () => void,
+  ): ReactElement => (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.target, styles[side]]}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={15} color={accentInk} />
+      </View>
+    </Touchable>
+  );
+  return (
+    <>
+      {button('left', 'language-outline', reader.corner.translate, () => session.select(session.topOf(page)))}
+      {button(
+        'right',
+        bookmarked ? 'bookmark' : 'bookmark-outline',
+        reader.corner[bookmarked ? 'bookmarked' : 'bookmark'],
+        () => dispatch(toggleBookmark(first)),
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: { position: 'absolute', top: -2, alignItems: 'center' },
+  left: { left: -2 },
+  right: { right: -2 },
+  disc: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 15,
+    borderWidth: 1.5,
+    borderColor: palette.accentInk,
+    backgroundColor: palette.paper,
+  },
+}));

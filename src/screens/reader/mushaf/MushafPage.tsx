@@ -1,0 +1,134 @@
+// A mushaf page in its rounded frame. It scrolls when its space is short, keeping the chosen verse in sight.
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+  type ScrollViewInstance,
+  type ScrollViewProps,
+} from 'react-native';
+import { boxParts } from '../../../device/mushafPages';
+import { IMAGE_WIDTH } from '../../../domain/quran/mushaf';
+import { hizbOf, juzOf, pageRange, type Page } from '../../../domain/quran/pages';
+import { partOfPage } from '../../../domain/quran/textParts';
+import { surahOf } from '../../../domain/quran/verses';
+import { i18n } from '../../../locale/i18n';
+import { themedStyles } from '../../../ui/theme/theme';
+import { useLoaded } from '../../../ui/useLoaded';
+import { FRAME_FOOT, FRAME_HEAD, FRAME_MARGIN, type MushafLayout } from '../layout';
+import { useSession, useSessionState } from '../useSession';
+import { CornerButtons } from './CornerButtons';
+import { PageImage } from './PageImage';
+
+interface Props {
+  page: Page;
+  current: boolean;
+  layout: MushafLayout;
+}
+
+export function MushafPage({ page, current, layout }: Props): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  const zoomed = useSessionState((state) => state.zoomed);
+  const sought = useSessionState((state) => (current ? state.sought : undefined));
+  const boxes = useLoaded(partOfPage(page), boxParts.load, boxParts.peek).value?.[page];
+  const { first } = pageRange(page);
+
+  const scale = layout.image.width / IMAGE_WIDTH;
+  const imageTop = (layout.page.height - layout.image.height + FRAME_HEAD - FRAME_FOOT) / 2;
+  const scroller = useRef<ScrollViewInstance>(null);
+  const scrolled = useRef(0);
+  const [visibleHeight, setVisibleHeight] = useState(layout.page.height);
+
+  const reveal = useEffectEvent(() => {
+    const lines = boxes?.filter(({ verse }) => verse === session.topOf(page)) ?? [];
+    const [start, end] = [lines[0], lines.at(-1)];
+    if (!start || !end) return;
+    const top = start.verse === first ? 0 : imageTop + start.y * scale;
+    const bottom = imageTop + (end.y + end.height) * scale + FRAME_MARGIN;
+    scrolled.current = Math.min(top, Math.max(scrolled.current, bottom - visibleHeight));
+    scroller.current?.scrollTo({ y: scrolled.current, animated: false });
+  });
+  useEffect(() => {
+    if (visibleHeight < layout.page.height) reveal();
+  }, [sought, boxes, visibleHeight, layout.page.height]);
+
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+    const moved = layoutMeasurement.height > 0 && Math.abs(contentOffset.y - scrolled.current) > 1;
+    scrolled.current = contentOffset.y;
+    // With the whole page in sight, or a verse chosen, the scroll position says nothing about the place.
+    if (!moved || session.getState().selected || layout.page.height <= layoutMeasurement.height + 1) return;
+    const top = boxes?.find(({ y, height }) => imageTop + (y + height / 2) * scale > contentOffset.y);
+    if (top) session.scrolledTo(top.verse);
+  };
+
+  return (
+    <ScrollView
+      ref={scroller}
+      bounces={false}
+      scrollEnabled={!zoomed}
+      showsVerticalScrollIndicator={false}
+      scrollEventThrottle={100}
+      onScroll={onScroll}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.height > 0 &&
+        setVisibleHeight(Math.min(nativeEvent.layout.height, layout.page.height))
+      }
+      style={[styles.scroller, { width: layout.page.width }]}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => session.tapOutside()}
+        style={[styles.page, layout.page]}
+      >
+        <View style={styles.frame} />
+        <View style={styles.head}>
+          <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.label, styles.surah]}>
+            {surahOf(first).name}
+          </Text>
+          <Text maxFontSizeMultiplier={1.2} style={styles.label}>
+            {i18n.t('reader:juzAndHizb', { juz: juzOf(first), hizb: hizbOf(first) })}
+          </Text>
+        </View>
+        <PageImage page={page} size={layout.image} boxes={current ? boxes : undefined} />
+        <Text maxFontSizeMultiplier={1.2} style={[styles.label, styles.foot]}>
+          {page}
+        </Text>
+        <CornerButtons page={page} />
+      </Pressable>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scroller: { flexGrow: 0 },
+  page: {
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: FRAME_MARGIN,
+    cursor: 'auto',
+    userSelect: 'none',
+  },
+  frame: {
+    ...StyleSheet.absoluteFill,
+    marginVertical: FRAME_MARGIN,
+    marginHorizontal: 4,
+    borderRadius: 30,
+    borderWidth: 2,
+    borderColor: palette.frame,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 8,
+    height: FRAME_HEAD,
+    paddingHorizontal: 48,
+  },
+  label: { color: palette.accentInk, fontSize: 13, fontWeight: '600' },
+  surah: { flex: 1 },
+  foot: { height: FRAME_FOOT, lineHeight: FRAME_FOOT - 4 },
+}));

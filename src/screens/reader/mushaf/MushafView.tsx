@@ -1,0 +1,66 @@
+// The mushaf view: page images, with the translation in a panel or beside them.
+import { memo, useMemo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import type { Page } from '../../../domain/quran/pages';
+import { useAppSelector } from '../../../state/hooks';
+import { selectReadingSettings } from '../../../state/readingSettings';
+import { mushafLayout, type MushafLayout, type Size } from '../layout';
+import { Leaves } from '../Leaves';
+import { Zoomable } from '../pager/Zoomable';
+import { ReaderFooter, type FooterActions } from '../ReaderFooter';
+import { useSession, useSessionState } from '../useSession';
+import { MushafPage } from './MushafPage';
+import { PageTranslation } from './PageTranslation';
+import { VersePanel } from './VersePanel';
+
+interface LeafProps {
+  first: Page;
+  current: boolean;
+  layout: MushafLayout;
+}
+
+const Leaf = memo(function Leaf({ first, current, layout }: LeafProps): ReactElement {
+  const session = useSession();
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={session.tapOutside} style={styles.leaf}>
+      <MushafPage page={first} current={current} layout={layout} />
+      {layout.kind === 'spread' && (
+        <MushafPage page={(first + 1) as Page} current={current} layout={layout} />
+      )}
+      {layout.kind === 'beside' && <PageTranslation page={first} current={current} />}
+    </Pressable>
+  );
+});
+
+export function MushafView({ space, actions }: { space: Size; actions: FooterActions }): ReactElement {
+  const window = useWindowDimensions();
+  const shown = useAppSelector((state) => selectReadingSettings(state).shown);
+  const layout = useMemo(() => mushafLayout(space, window, shown), [space, window, shown]);
+  const pagesPerLeaf = layout.kind === 'spread' ? 2 : 1;
+  const barsHidden = useSessionState((state) => state.barsHidden);
+  const inPanel = useSessionState(({ selected, explained }) =>
+    explained && layout.kind !== 'beside' ? selected : undefined,
+  );
+
+  return (
+    <>
+      <Zoomable key={space.width}>
+        <Leaves
+          pagesPerLeaf={pagesPerLeaf}
+          width={space.width}
+          renderLeaf={(first, current) => <Leaf first={first} current={current} layout={layout} />}
+        />
+      </Zoomable>
+      {inPanel ? (
+        <VersePanel verse={inPanel} />
+      ) : (
+        !barsHidden && <ReaderFooter view="mushaf" pagesPerLeaf={pagesPerLeaf} {...actions} />
+      )}
+    </>
+  );
+}
+
+// The first page stands on the right, and the odd page of a spread.
+const styles = StyleSheet.create({
+  leaf: { flex: 1, flexDirection: 'row-reverse', justifyContent: 'center', cursor: 'auto' },
+});

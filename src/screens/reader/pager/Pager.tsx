@@ -1,0 +1,84 @@
+// Turns leaves in a mushaf's direction: the first is rightmost. Only the current leaf and its neighbours exist.
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+import { pagerCellStyle, pagerProps } from './scrolling';
+
+interface Props {
+  count: number;
+  /** The current leaf, from 0. */
+  index: number;
+  /** Must not change: give the pager a new `key` instead. */
+  width: number;
+  locked: boolean;
+  onTurn(index: number): void;
+  renderLeaf(index: number, current: boolean): ReactNode;
+}
+
+/** A leaf counts as turned this near its resting place, so that a peek at the next one is no turn. */
+const ARRIVED = 0.12;
+
+export function Pager({ count, index, width, locked, onTurn, renderLeaf }: Props): ReactElement {
+  const scroller = useRef<ScrollViewInstance>(null);
+  const offsetOf = (leaf: number): number => (count - 1 - leaf) * width;
+  const [opening] = useState({ x: offsetOf(index), y: 0 });
+  const showing = useRef<number>(undefined);
+  // Until a jump has landed, scroll events still tell of the old offset.
+  const jumping = useRef(true);
+
+  useLayoutEffect(() => {
+    if (showing.current === index) return;
+    showing.current = index;
+    jumping.current = true;
+    scroller.current?.scrollTo({ x: offsetOf(index), animated: false });
+  });
+
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+    // A hidden or rotating view reports offsets that the user did not cause.
+    if (Math.abs(layoutMeasurement.width - width) > 1) return;
+    const position = count - 1 - contentOffset.x / width;
+    const distance = Math.abs(position - showing.current!);
+    if (distance < 1 - ARRIVED) jumping.current = false;
+    else if (!jumping.current) {
+      showing.current = Math.round(position);
+      onTurn(showing.current);
+    }
+  };
+
+  // The neighbours render after the current leaf has been painted, in slices that input can interrupt.
+  const settled = useDeferredValue(index, -Infinity);
+  const leaves = [index + 2, index + 1, index, index - 1, index - 2].filter(
+    (leaf) => leaf >= 0 && leaf < count,
+  );
+
+  return (
+    <ScrollView
+      {...pagerProps}
+      ref={scroller}
+      horizontal
+      bounces={false}
+      scrollEnabled={!locked}
+      showsHorizontalScrollIndicator={false}
+      contentOffset={opening}
+      contentContainerStyle={{ width: count * width }}
+      scrollEventThrottle={16}
+      onScroll={onScroll}
+      onMomentumScrollEnd={onScroll}
+      testID="reader-pager"
+    >
+      {leaves.map((leaf) => (
+        <View key={leaf} aria-hidden={leaf !== index} style={[styles.cell, { left: offsetOf(leaf), width }]}>
+          {(leaf === index || Math.abs(leaf - settled) <= 1) && renderLeaf(leaf, leaf === index)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { position: 'absolute', top: 0, bottom: 0, ...pagerCellStyle } });

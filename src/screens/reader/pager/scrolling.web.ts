@@ -1,0 +1,19 @@
+// The same in CSS. `pagingEnabled` would let a hard fling skip a page.
+import type { ViewStyle } from 'react-native';
+import type * as phone from './scrolling';
+
+const css = (style: Record<string, string>): ViewStyle => style;
+
+export const pagerProps: typeof phone.pagerProps = {
+  style: css({ scrollSnapType: 'x mandatory', overscrollBehaviorX: 'none' }),
+};
+export const pagerCellStyle = css({ scrollSnapAlign: 'start', scrollSnapStop: 'always', contain: 'strict' });
+
+// The browser's own anchoring does nothing at the very top, which is where a page opens.
+export const anchoredProps: typeof phone.anchoredProps = { style: css({ overflowAnchor: 'none' }) };
+
+export const holdStill: typeof phone.holdStill = (scroller, height) => {
+  (scroller as unknown as HTMLElement).scrollTop += height;
+};
+
+export const pinchableStyle = css({ touchAction: 'pan-x pan-y' });

@@ -1,0 +1,163 @@
+// One visit to the Reader: where it stands, and what each move does to the saved places.
+import { nanoid } from '@reduxjs/toolkit';
+import { pageOf, pageRange, toPage, type Page } from '../../domain/quran/pages';
+import type { VerseId } from '../../domain/quran/verses';
+import { placeMoved, placeOpened, selectOpeningVerse, type Mode } from '../../state/places';
+import { reciteFrom, selectRecitedVerse } from '../../state/recitation';
+import type { AppStore } from '../../state/types';
+import type { VerseMenuProps } from '../../ui/verse/VerseMenu';
+import type { Entry } from './entry';
+
+export interface SessionState {
+  mode: Mode;
+  /** The place that this visit advances. A look-up has none. */
+  placeId: string | undefined;
+  page: Page;
+  /** The verse on top. */
+  verse: VerseId;
+  /** A new object each time that the page has to bring a verse into view. */
+  sought: { verse: VerseId } | undefined;
+  selected: VerseId | undefined;
+  /** Whether the mushaf shows the selected verse's panel. */
+  explained: boolean;
+  menu: Pick<VerseMenuProps, 'verse' | 'action'> | undefined;
+  barsHidden: boolean;
+  zoomed: boolean;
+}
+
+export interface Session {
+  getState(): SessionState;
+  subscribe(listener: () => void): () => void;
+  /** Changes what is shown, and leaves the place alone. */
+  set(
+    changes: Partial<Pick<SessionState, 'selected' | 'explained' | 'menu' | 'barsHidden' | 'zoomed'>>,
+  ): void;
+  /** The verse at which a page opens: where it was left, or else its first. */
+  topOf(page: Page): VerseId;
+  /** A jump, by link or slider. */
+  enter(entry: Entry): void;
+  /** Does nothing past either end of the mushaf. */
+  turnTo(page: number): void;
+  turnBy(leaves: number, pagesPerLeaf: number): void;
+  scrolledTo(verse: VerseId): void;
+  select(verse: VerseId): void;
+  /** A tap beside the mushaf's text lets go of the selected verse, and hides or shows the bars. */
+  tapOutside(): void;
+  play(verse: VerseId): void;
+  /** The recitation has reached a verse. */
+  recited(verse: VerseId): void;
+}
+
+type Position = Omit<SessionState, 'menu' | 'barsHidden' | 'zoomed'>;
+
+function positionAt(store: AppStore, entry: Entry): Position {
+  if ('verse' in entry) {
+    const { verse } = entry;
+    return {
+      mode: 'read',
+      placeId: undefined,
+      page: pageOf(verse),
+      verse,
+      sought: { verse },
+      selected: verse,
+      explained: true,
+    };
+  }
+  const verse = selectOpeningVerse(store.getState(), entry.mode, entry.page);
+  return { ...entry, placeId: nanoid(), verse, sought: { verse }, selected: undefined, explained: false };
+}
+
+/** Creating it saves nothing, so it can happen in a render; `enter` with the same entry then does. */
+export function createSession(store: AppStore, first: Entry): Session {
+  let state: SessionState = {
+    ...positionAt(store, first),
+    menu: undefined,
+    barsHidden: false,
+    zoomed: false,
+  };
+  let enteredMode = state.mode;
+  let awaitingRecitation = false;
+  const tops = new Map<Page, VerseId>();
+  const listeners = new Set<() => void>();
+
+  function set(changes: Partial<SessionState>): void {
+    if (changes.page !== undefined && changes.page !== state.page) {
+      // Only the neighbours keep their scroll position; a page further away starts afresh.
+      tops.set(state.page, state.verse);
+      for (const page of tops.keys()) if (Math.abs(page - changes.page) > 1) tops.delete(page);
+      changes = { selected: undefined, zoomed: false, sought: undefined, ...changes };
+    }
+    state = { ...state, ...changes };
+    for (const listener of listeners) listener();
+  }
+
+  function open(position: Position, verse?: VerseId): void {
+    const { mode, placeId: id, page } = position;
+    if (id) store.dispatch(placeOpened({ mode, id, page, verse }));
+    set(position);
+  }
+
+  function moveTo(verse: VerseId, changes: Partial<SessionState> = {}): void {
+    const page = pageOf(verse);
+    const turned = page !== state.page;
+    // After "play from here" has been stopped, turning the pages is reading again.
+    const mode = turned && !selectRecitedVerse(store.getState()) ? enteredMode : state.mode;
+    if (turned && (!state.placeId || mode !== state.mode)) {
+      const placeId = nanoid();
+      // As a move, not an opening: browsing from a look-up must not replace a place on this page.
+      store.dispatch(placeMoved({ mode, id: placeId, verse }));
+      return set({ ...changes, mode, placeId, page, verse });
+    }
+    if (state.placeId && verse !== state.verse)
+      store.dispatch(placeMoved({ mode, id: state.placeId, verse }));
+    set({ ...changes, page, verse });
+  }
+
+  const topOf = (page: Page): VerseId =>
+    page === state.page ? state.verse : (tops.get(page) ?? pageRange(page).first);
+
+  function turnTo(number: number): void {
+    const page = toPage(number);
+    if (page && page !== state.page) moveTo(topOf(page));
+  }
+
+  function recited(verse: VerseId): void {
+    if (awaitingRecitation && state.mode === 'read') {
+      const position = positionAt(store, { page: pageOf(verse), mode: 'listen' });
+      open({ ...position, verse, sought: { verse } }, verse);
+    } else if (state.mode === 'listen') {
+      moveTo(verse, { sought: { verse }, ...(state.selected && { selected: verse }) });
+    }
+    awaitingRecitation = false;
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    set,
+    topOf,
+    enter(entry) {
+      const position = positionAt(store, entry);
+      enteredMode = position.mode;
+      open(position);
+    },
+    turnTo,
+    turnBy: (leaves, pagesPerLeaf) =>
+      turnTo(state.page - ((state.page - 1) % pagesPerLeaf) + leaves * pagesPerLeaf),
+    scrolledTo(verse) {
+      if (pageOf(verse) === state.page && verse !== state.verse) moveTo(verse);
+    },
+    select: (verse) => moveTo(verse, { selected: verse, explained: true, sought: { verse } }),
+    tapOutside: () => set({ selected: undefined, barsHidden: !state.barsHidden }),
+    play(verse) {
+      // The mode changes only once something plays: with no recording, the user is still reading.
+      awaitingRecitation = true;
+      store.dispatch(reciteFrom(verse));
+      if (awaitingRecitation && selectRecitedVerse(store.getState()) === verse) recited(verse);
+    },
+    recited,
+  };
+}

@@ -1,0 +1,139 @@
+// One page of the text view. It is drawn from its top verse down, so it opens there without scrolling.
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {
+  ScrollView,
+  View,
+  type ScrollViewInstance,
+  type ScrollViewProps,
+  type ViewInstance,
+} from 'react-native';
+import { textParts, verseInPart } from '../../../device/quranText';
+import { pageOf, pageRange, type Page } from '../../../domain/quran/pages';
+import { partOfPage, type TextPart } from '../../../domain/quran/textParts';
+import { surahOf, versesIn, type VerseId } from '../../../domain/quran/verses';
+import type { ReadingSettings } from '../../../state/readingSettings';
+import { LoadFailed } from '../../../ui/LoadFailed';
+import { useLoaded } from '../../../ui/useLoaded';
+import { WIDE } from '../layout';
+import { anchoredProps, holdStill } from '../pager/scrolling';
+import { useSession, useSessionState } from '../useSession';
+import { estimateHeight } from './estimate';
+import { grown, screenfulFrom } from './growth';
+import { PageEnd } from './PageEnd';
+import { OPENING_HEIGHT, SurahOpening } from './SurahOpening';
+import { VerseBlock } from './VerseBlock';
+
+interface Props {
+  page: Page;
+  current: boolean;
+  /** Must not change in a way that moves the text, nor must `width`: give the page a new `key` instead. */
+  settings: ReadingSettings;
+  width: number;
+  height: number;
+}
+
+/** Someone who flicks on sooner than this never needs the rest of the page. */
+const REST_MS = 220;
+/** With no more than this of a verse left in view, its bar, the next verse is the one on top. */
+const BAR_ONLY = 64;
+
+function Verses({ page, current, settings, width, height, part }: Props & { part: TextPart }): ReactElement {
+  const session = useSession();
+  const whole = pageRange(page);
+  const beside = width >= WIDE && settings.shown === 'both';
+  const opensSurah = (verse: VerseId): boolean => surahOf(verse).first === verse;
+  const heightOf = (verse: VerseId): number =>
+    estimateHeight(verseInPart(part, verse), settings, width, beside) +
+    (opensSurah(verse) ? OPENING_HEIGHT : 0);
+
+  const [drawn, setDrawn] = useState(() => screenfulFrom(session.topOf(page), whole, height, heightOf));
+  const scroller = useRef<ScrollViewInstance>(null);
+  const nodes = useRef(new Map<VerseId, ViewInstance>());
+
+  const grow = useEffectEvent(() => {
+    const next = grown(drawn, whole, height / 2, heightOf);
+    if (next) startTransition(() => setDrawn(next));
+  });
+  const rested = useRef(false);
+  useEffect(() => {
+    if (!current) return;
+    const timer = setTimeout(
+      () => {
+        rested.current = true;
+        grow();
+      },
+      rested.current ? 0 : REST_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [current, drawn]);
+
+  const firstDrawn = useRef(drawn.first);
+  useLayoutEffect(() => {
+    const former = firstDrawn.current > drawn.first && nodes.current.get(firstDrawn.current);
+    if (former && scroller.current) holdStill(scroller.current, former.offsetTop);
+    firstDrawn.current = drawn.first;
+  }, [drawn.first]);
+
+  // A sought verse may not be drawn yet; then the scroll waits for the page to grow.
+  const sought = useSessionState((state) =>
+    state.sought && pageOf(state.sought.verse) === page ? state.sought : undefined,
+  );
+  const found = useRef(sought);
+  useEffect(() => {
+    const node = sought && sought !== found.current && nodes.current.get(sought.verse);
+    if (!node) return;
+    found.current = sought;
+    scroller.current?.scrollTo({ y: node.offsetTop, animated: false });
+  }, [sought, drawn]);
+
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+    if (layoutMeasurement.height === 0) return;
+    const top = versesIn(drawn).find((verse) => {
+      const node = nodes.current.get(verse);
+      return node && node.offsetTop + node.offsetHeight - BAR_ONLY > contentOffset.y;
+    });
+    if (top) session.scrolledTo(top);
+  };
+
+  return (
+    <ScrollView
+      {...anchoredProps}
+      ref={scroller}
+      testID={`text-page-${page}`}
+      scrollEventThrottle={100}
+      onScroll={onScroll}
+      onScrollEndDrag={onScroll}
+      onMomentumScrollEnd={onScroll}
+    >
+      {versesIn(drawn).map((verse) => (
+        <View
+          key={verse}
+          ref={(node) => void (node && nodes.current.set(verse, node))}
+          // The last verse fills a screen, so that every verse can come to the top.
+          style={verse === whole.last && { minHeight: height }}
+        >
+          {opensSurah(verse) && (
+            <SurahOpening surah={surahOf(verse)} settings={settings} atTop={verse === whole.first} />
+          )}
+          <VerseBlock verse={verse} {...verseInPart(part, verse)} settings={settings} beside={beside} />
+          {verse === whole.last && <PageEnd page={page} />}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+export const TextPage = memo(function TextPage(props: Props): ReactElement | null {
+  const { value: part, retry } = useLoaded(partOfPage(props.page), textParts.load, textParts.peek);
+  if (retry) return <LoadFailed retry={retry} />;
+  return part ? <Verses {...props} part={part} /> : null;
+});

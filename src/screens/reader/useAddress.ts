@@ -1,0 +1,46 @@
+// Keeps the session and the Reader's link in step, so that a reload stays put and a new link is followed.
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { pageParams } from '../../ui/quran/readerLink';
+import type { ReaderParams } from '../../ui/routes';
+import type { Entry } from './entry';
+import type { Session } from './session';
+
+const addressOf = ({ scope, number, nacin }: ReaderParams): string => `${scope}/${number}/${nacin ?? ''}`;
+
+export function useAddress(session: Session, params: ReaderParams, entry: Entry): void {
+  const navigation = useNavigation<NavigationProp<{ Reader: ReaderParams }, 'Reader'>>();
+  const address = addressOf(params);
+  const latest = useRef(address);
+  // Addresses that came from the session. They arrive back as parameters, perhaps a page turn late.
+  const echoes = useRef<string[]>([]);
+
+  const follow = useEffectEvent(() => {
+    const echo = echoes.current.indexOf(address);
+    if (echo >= 0) return void echoes.current.splice(0, echo + 1);
+    latest.current = address;
+    session.enter(entry);
+  });
+  useEffect(() => follow(), [address]);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const publish = (): void => {
+      const { placeId, page, mode } = session.getState();
+      const next = { nacin: undefined, ...pageParams(page, mode) };
+      if (!placeId || addressOf(next) === latest.current) return;
+      latest.current = addressOf(next);
+      echoes.current.push(latest.current);
+      navigation.setParams(next);
+    };
+    // The navigators render in a task of their own, after the page has turned.
+    const stop = session.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(publish);
+    });
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [navigation, session]);
+}
