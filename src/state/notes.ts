@@ -5,6 +5,9 @@ import { isVerseId, type VerseId } from '../domain/quran/verses';
 import { defineRecords } from './storage/records';
 import type { AppThunk } from './types';
 
+/** In characters. The schema leaves it out, so that a stored note opens whatever the limit is. */
+export const NOTE_LIMIT = 5000;
+
 const schema = v.object({
   /** Empty until the note is first saved. */
   text: v.string(),
