@@ -1,15 +1,33 @@
-// The dialog that a long press on a verse opens.
-import type { ReactElement } from 'react';
-import type { VerseId } from '../../domain/quran/verses';
+// The dialog that a long press on a verse opens. Its steps share one dialog, because iOS cannot
+// present a modal while another is closing.
+import { useState, type ReactElement } from 'react';
+import { verseLabel, type VerseId } from '../../domain/quran/verses';
+import { Dialog } from '../Dialog';
+import { CollectionPicker } from './CollectionPicker';
+import { NoteEditor } from './NoteEditor';
+import { SharePanel } from './SharePanel';
+import { useNoteEditing } from './useNoteEditing';
+import { VerseActions, type VerseStep } from './VerseActions';
 
 export interface VerseMenuProps {
   verse: VerseId;
   /** Opens straight on one action, for the buttons of the verse's bar. */
-  action?: 'note' | 'collection' | 'share';
+  action?: VerseStep;
   onPlay(verse: VerseId): void;
   onClose(): void;
 }
 
-export function VerseMenu(_props: VerseMenuProps): ReactElement | null {
-  return null;
+export function VerseMenu({ verse, action, onPlay, onClose }: VerseMenuProps): ReactElement {
+  const [step, setStep] = useState(action);
+  const editing = useNoteEditing(verse, onClose);
+  return (
+    <Dialog title={verseLabel(verse)} {...(step === 'note' ? editing.buttons : { onClose })}>
+      {step === undefined && (
+        <VerseActions verse={verse} onStep={setStep} onPlay={onPlay} onClose={onClose} />
+      )}
+      {step === 'note' && <NoteEditor editing={editing} />}
+      {step === 'collection' && <CollectionPicker verse={verse} />}
+      {step === 'share' && <SharePanel verse={verse} onDone={onClose} />}
+    </Dialog>
+  );
 }

@@ -1,0 +1,98 @@
+// The verse menu's step for putting a verse into collections, or into a new one.
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { VerseId } from '../../domain/quran/verses';
+import { foldLatin } from '../../domain/text/fold';
+import { createCollection, setCollected, type Collection } from '../../state/collections';
+import { useAppDispatch } from '../../state/hooks';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { SearchField } from '../SearchField';
+import { Text } from '../Text';
+import { TextField } from '../TextField';
+import { Touchable } from '../Touchable';
+import { useCollections } from './useCollections';
+import { useNameForm } from './useNameForm';
+
+/** With more collections than this, a search box narrows them. */
+const FEW = 8;
+
+export function CollectionPicker({ verse }: { verse: VerseId }): ReactElement {
+  const { t } = useTranslation(['saved', 'common']);
+  const all = useCollections();
+  const [creating, setCreating] = useState(false);
+  const [query, setQuery] = useState('');
+  if (!all) return <Text centered>{t('common:loading')}</Text>;
+  if (creating || all.length === 0)
+    return <NewCollection verse={verse} onCreated={() => setCreating(false)} />;
+
+  // Folding drops emoji, which may be all that a name has.
+  const folded = foldLatin(query);
+  const found = all.filter(({ name }) =>
+    folded ? foldLatin(name).includes(folded) : name.includes(query.trim()),
+  );
+  const create = (): void => {
+    setQuery('');
+    setCreating(true);
+  };
+  return (
+    <>
+      <Button icon="add" label={t('collection.new')} onPress={create} />
+      {all.length > FEW && <SearchField label={t('collection.find')} value={query} onChangeText={setQuery} />}
+      {found.length === 0 && <Text centered>{t('collection.noMatch')}</Text>}
+      <View>
+        {found.map((collection) => (
+          <Option key={collection.id} {...collection} verse={verse} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function NewCollection({ verse, onCreated }: { verse: VerseId; onCreated(): void }): ReactElement {
+  const { t } = useTranslation('saved');
+  const dispatch = useAppDispatch();
+  const { field, submit } = useNameForm((name) => {
+    void dispatch(createCollection(name, [verse]));
+    onCreated();
+  });
+  return (
+    <>
+      <TextField {...field} />
+      <Button primary label={t('collection.createWithVerse')} onPress={submit} />
+    </>
+  );
+}
+
+const Option = memo(function Option({
+  id,
+  name,
+  verses,
+  verse,
+}: Collection & { verse: VerseId }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const checked = verses.includes(verse);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => void dispatch(setCollected(id, verse, !checked))}
+      style={styles.option}
+    >
+      <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} />
+      <Text size="label" style={styles.name}>
+        {name}
+      </Text>
+      <Text size="caption" tone="soft">
+        {t('verses', { count: verses.length })}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6 },
+  name: { flex: 1 },
+});

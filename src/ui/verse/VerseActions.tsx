@@ -1,0 +1,84 @@
+// The verse menu's first step: what can be done with a verse.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { copyText } from '../../device/clipboard';
+import { loadVerse } from '../../device/quranText';
+import { verseLabel, type VerseId } from '../../domain/quran/verses';
+import { passageText } from '../../domain/saved/passage';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectBookmarked, selectCollected, selectHasNote, toggleBookmark } from '../../state/verseMarks';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import { showToast } from '../toast';
+import { useSending } from './useSending';
+
+export type VerseStep = 'note' | 'collection' | 'share';
+
+interface Props {
+  verse: VerseId;
+  onStep(step: VerseStep): void;
+  onPlay(verse: VerseId): void;
+  onClose(): void;
+}
+
+export function VerseActions({ verse, onStep, onPlay, onClose }: Props): ReactElement {
+  const { t } = useTranslation('saved');
+  const dispatch = useAppDispatch();
+  const bookmarked = useAppSelector((state) => selectBookmarked(state, verse));
+  const collected = useAppSelector((state) => selectCollected(state, verse));
+  const hasNote = useAppSelector((state) => selectHasNote(state, verse));
+  const { send, failed } = useSending(onClose);
+
+  const bookmark = (): void => {
+    dispatch(toggleBookmark(verse));
+    showToast(bookmarked ? t('bookmark.removed', { verse: verseLabel(verse) }) : t('bookmark.added'));
+    onClose();
+  };
+  const play = (): void => {
+    onClose();
+    onPlay(verse);
+  };
+  const copy = (): void =>
+    send(async () => copyText(passageText([{ id: verse, ...(await loadVerse(verse)) }])));
+
+  return (
+    <View>
+      {failed && <Notice message={t('share.failed')} />}
+      <Row
+        testID="action-bookmark"
+        icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
+        title={t(bookmarked ? 'menu.unbookmark' : 'menu.bookmark')}
+        trailing={null}
+        onPress={bookmark}
+      />
+      <Row
+        testID="action-collection"
+        icon={collected ? 'albums' : 'albums-outline'}
+        title={t('menu.collection')}
+        onPress={() => onStep('collection')}
+      />
+      <Row
+        testID="action-note"
+        icon={hasNote ? 'create' : 'create-outline'}
+        title={t(hasNote ? 'menu.editNote' : 'menu.note')}
+        onPress={() => onStep('note')}
+      />
+      <Row
+        testID="action-play"
+        icon="play-circle-outline"
+        title={t('menu.play')}
+        trailing={null}
+        onPress={play}
+      />
+      <Row testID="action-copy" icon="copy-outline" title={t('menu.copy')} trailing={null} onPress={copy} />
+      <Row
+        testID="action-share"
+        icon="share-social-outline"
+        title={t('menu.share')}
+        detail={t('menu.shareDetail')}
+        onPress={() => onStep('share')}
+      />
+    </View>
+  );
+}
