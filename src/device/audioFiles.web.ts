@@ -1,0 +1,47 @@
+// Downloaded recordings in the browser: a cache for each item, in Cache Storage.
+import type * as phone from './audioFiles';
+
+const cacheOf = (itemId: string): Promise<Cache> => caches.open(`audio/${itemId}`);
+const keyOf = (name: string): string => `/${name}`;
+
+/** Each file gets one address, which lives until its item is deleted. */
+const addresses = new Map<string, Map<string, string>>();
+
+export const freeBytes: typeof phone.freeBytes = async () => {
+  const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+  return quota - usage;
+};
+
+export const saveFile: typeof phone.saveFile = async (itemId, name, url, { signal, onProgress }) => {
+  const response = await fetch(url, { signal, cache: 'no-store' });
+  if (!response.ok || !response.body) throw new Error(`${url}: ${response.status}`);
+  let bytes = 0;
+  const counter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      onProgress((bytes += chunk.length));
+      controller.enqueue(chunk);
+    },
+  });
+  const body = response.body.pipeThrough(counter);
+  await (await cacheOf(itemId)).put(keyOf(name), new Response(body, { headers: response.headers }));
+  return bytes;
+};
+
+export const openFiles: typeof phone.openFiles = async (itemId, names) => {
+  const cache = await cacheOf(itemId);
+  const known = addresses.get(itemId) ?? addresses.set(itemId, new Map()).get(itemId)!;
+  const uris = await Promise.all(
+    names.map(async (name) => {
+      const blob = known.has(name) ? undefined : await (await cache.match(keyOf(name)))?.blob();
+      if (blob) known.set(name, URL.createObjectURL(blob));
+      return known.get(name);
+    }),
+  );
+  return uris.every((uri) => uri !== undefined) ? uris : undefined;
+};
+
+export const deleteFiles: typeof phone.deleteFiles = async (itemId) => {
+  for (const uri of addresses.get(itemId)?.values() ?? []) URL.revokeObjectURL(uri);
+  addresses.delete(itemId);
+  await caches.delete(`audio/${itemId}`);
+};
