@@ -20,7 +20,7 @@ export function NoteList(): ReactElement {
   return (
     <SavedVerses
       verses={verses ?? []}
-      empty={<NothingSaved icon="create-outline" message={t('note.empty')} loading={!verses} />}
+      empty={<NothingSaved icon="document-text-outline" message={t('note.empty')} loading={!verses} />}
       renderVerse={renderNote}
     />
   );
@@ -36,7 +36,11 @@ function NotedVerse({ verse }: { verse: VerseId }): ReactElement {
       verse={verse}
       kind="note"
       action={
-        <IconButton icon="create" label={t('note.edit', { verse: verseLabel(verse) })} onPress={edit} />
+        <IconButton
+          icon="create-outline"
+          label={t('note.edit', { verse: verseLabel(verse) })}
+          onPress={edit}
+        />
       }
     >
       {note && (

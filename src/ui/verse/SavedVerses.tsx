@@ -1,7 +1,7 @@
 // A list of saved verses, grouped by surah under ribbons. A long one can be narrowed to one surah.
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { surahOf, type Surah, type VerseId } from '../../domain/quran/verses';
 import { Button } from '../Button';
 import { contentStyles } from '../Screen';
@@ -34,21 +34,16 @@ export function SavedVerses({ verses, renderVerse, header, empty }: Props): Reac
   return (
     <>
       {narrowable && (
-        <FlatList
-          horizontal
-          data={[undefined, ...surahs]}
-          keyExtractor={(_, index) => String(surahs[index - 1]?.number)}
-          showsHorizontalScrollIndicator={false}
-          style={styles.chips}
-          contentContainerStyle={styles.chipRow}
-          renderItem={({ item }) => (
+        <ScrollView horizontal style={styles.chips} contentContainerStyle={styles.chipRow}>
+          {[undefined, ...surahs].map((surah) => (
             <Button
-              label={item?.name ?? t('allSurahs')}
-              primary={item === only}
-              onPress={() => choose(item)}
+              key={surah?.number ?? 0}
+              label={surah?.name ?? t('allSurahs')}
+              primary={surah === only}
+              onPress={() => choose(surah)}
             />
-          )}
-        />
+          ))}
+        </ScrollView>
       )}
       <FlatList
         key={only?.number}

@@ -60,7 +60,7 @@ export function VerseActions({ verse, onStep, onPlay, onClose }: Props): ReactEl
       />
       <Row
         testID="action-note"
-        icon={hasNote ? 'create' : 'create-outline'}
+        icon={hasNote ? 'document-text' : 'document-text-outline'}
         title={t(hasNote ? 'menu.editNote' : 'menu.note')}
         onPress={() => onStep('note')}
       />

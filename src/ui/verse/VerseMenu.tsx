@@ -1,6 +1,7 @@
 // The dialog that a long press on a verse opens. Its steps share one dialog, because iOS cannot
 // present a modal while another is closing.
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { ignoreHeldFinger } from '../../device/heldFinger';
 import { verseLabel, type VerseId } from '../../domain/quran/verses';
 import { Dialog } from '../Dialog';
 import { CollectionPicker } from './CollectionPicker';
@@ -20,6 +21,7 @@ export interface VerseMenuProps {
 export function VerseMenu({ verse, action, onPlay, onClose }: VerseMenuProps): ReactElement {
   const [step, setStep] = useState(action);
   const editing = useNoteEditing(verse, onClose);
+  useLayoutEffect(() => ignoreHeldFinger(), []);
   return (
     <Dialog title={verseLabel(verse)} {...(step === 'note' ? editing.buttons : { onClose })}>
       {step === undefined && (
