@@ -31,7 +31,7 @@ export const saved = {
     saved: 'Bilješka je sačuvana.',
     unfinished: 'Nedovršena bilješka',
     unsavedChanges: 'Ima nedovršenih izmjena',
-    draftKept: 'Napisano te čeka kao nedovršena bilješka.',
+    draftKept: 'Nedovršena bilješka je zapamćena.',
     delete: 'Obriši bilješku',
     deleteQuestion: 'Želiš li obrisati ovu bilješku? To se ne može poništiti.',
     deleted: 'Bilješka je obrisana.',
@@ -63,7 +63,7 @@ export const saved = {
   share: {
     fewer: 'Jedan ajet manje',
     more: 'Dodaj sljedeći ajet',
-    most: 'Odjednom možeš podijeliti najviše {{limit}} ajeta.',
+    most: 'Najviše {{limit}} ajeta iste sure',
     text: 'Podijeli tekst',
     picture: 'Podijeli sliku',
     source: "Kur'an, {{surah}}, {{verses}}",

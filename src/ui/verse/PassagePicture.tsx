@@ -10,13 +10,13 @@ import { createPalette } from '../theme/palette';
 
 export function PassagePicture({ passage }: { passage: Passage }): ReactElement {
   const accent = useAppSelector((state) => selectReadingSettings(state).accent);
-  const { paper, frame, card, text, ink, accentInk } = useMemo(
+  const { paper, frame, well, text, ink, accentInk } = useMemo(
     () => createPalette(accent, 'light'),
     [accent],
   );
   return (
     <View style={{ backgroundColor: paper }}>
-      <Text allowFontScaling={false} style={[styles.title, { backgroundColor: card, color: text }]}>
+      <Text allowFontScaling={false} style={[styles.title, { backgroundColor: well, color: text }]}>
         {surahOf(passage[0]!.id).name}
       </Text>
       {passage.map((verse) => (

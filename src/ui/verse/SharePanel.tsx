@@ -1,7 +1,7 @@
 // The verse menu's step for copying and sharing: how many verses, in which form, and a preview.
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { copyText } from '../../device/clipboard';
 import { loadVerse } from '../../device/quranText';
 import { shareText, type ShareOutcome } from '../../device/shareText';
@@ -31,6 +31,8 @@ export function SharePanel({ verse, onDone }: { verse: VerseId; onDone(): void }
   const [count, setCount] = useState(1);
   const { send, busy, failed } = useSending(onDone);
   const picture = useRef<ComponentRef<typeof View>>(null);
+  // A fixed height keeps the buttons under the finger while the passage grows.
+  const height = useWindowDimensions().height * 0.36;
   if (retry) return <LoadFailed retry={retry} />;
   if (!longest) return <Text centered>{t('common:loading')}</Text>;
 
@@ -50,9 +52,14 @@ export function SharePanel({ verse, onDone }: { verse: VerseId; onDone(): void }
           disabled={busy || count === 1}
           onPress={() => setCount(count - 1)}
         />
-        <Text size="label" centered aria-live="polite" style={styles.range}>
-          {`${passageKey(passage)} · ${t('common:verses', { count })}`}
-        </Text>
+        <View style={styles.range}>
+          <Text size="label" centered aria-live="polite">
+            {`${passageKey(passage)} · ${t('common:verses', { count })}`}
+          </Text>
+          <Text size="caption" tone="soft" centered>
+            {t('share.most', { limit: PASSAGE_LIMIT })}
+          </Text>
+        </View>
         <IconButton
           icon="add-circle-outline"
           size={30}
@@ -61,11 +68,6 @@ export function SharePanel({ verse, onDone }: { verse: VerseId; onDone(): void }
           onPress={() => setCount(count + 1)}
         />
       </View>
-      {count === PASSAGE_LIMIT && (
-        <Text size="caption" tone="soft" centered>
-          {t('share.most', { limit: PASSAGE_LIMIT })}
-        </Text>
-      )}
       {failed && <Notice message={t('share.failed')} />}
       <View style={styles.forms}>
         <Button
@@ -87,11 +89,16 @@ export function SharePanel({ verse, onDone }: { verse: VerseId; onDone(): void }
           style={styles.form}
         />
       </View>
-      <View style={styles.preview}>
+      <ScrollView
+        nestedScrollEnabled
+        tabIndex={0}
+        style={[styles.preview, { height }]}
+        contentContainerStyle={styles.previewContent}
+      >
         <View ref={picture} collapsable={false}>
           <PassagePicture passage={passage} />
         </View>
-      </View>
+      </ScrollView>
     </>
   );
 }
@@ -101,5 +108,6 @@ const styles = StyleSheet.create({
   range: { flex: 1 },
   forms: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   form: { flexGrow: 1, paddingHorizontal: 10 },
-  preview: { overflow: 'hidden', borderRadius: 10 },
+  preview: { flexGrow: 0, borderRadius: 10 },
+  previewContent: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,0 +1,133 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import sharp from 'sharp';
+import { longPress } from './helpers';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+async function openMenu(page: Page, surah: number, ayah: number) {
+  await page.goto(`/kuran/${surah}/${ayah}?prikaz=tekst`);
+  await longPress(page, page.getByTestId(`arabic-${surah}-${ayah}`));
+}
+
+async function openSaved(page: Page, tab: string) {
+  await page.goto('/sacuvano');
+  await page.getByRole('tab', { name: tab }).tap();
+}
+
+test('Acceptance 3: Bookmark', async ({ page, context }) => {
+  await openMenu(page, 18, 10);
+  await page.getByTestId('action-bookmark').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.close();
+
+  const restarted = await context.newPage();
+  await restarted.goto('/sacuvano');
+  await restarted.getByTestId('bookmark-18-10').tap();
+  await expect(restarted.getByTestId('reader-page')).toHaveText('294');
+  await expect(restarted.getByTestId('arabic-18-10')).toBeInViewport();
+});
+
+test('Acceptance 4: Collection', async ({ page }) => {
+  await openSaved(page, 'Zbirke');
+  await button(page, 'Nova zbirka').tap();
+  await page.getByLabel('Naziv zbirke').fill('Sabr');
+  await button(page, 'Napravi').tap();
+
+  for (const ayah of [45, 153]) {
+    await openMenu(page, 2, ayah);
+    await button(page, 'Dodaj u zbirku').tap();
+    await page.getByRole('checkbox', { name: 'Sabr' }).tap();
+    await expect(page.getByRole('checkbox', { name: 'Sabr' })).toBeChecked();
+  }
+
+  await openSaved(page, 'Zbirke');
+  await button(page, 'Sabr 2 ajeta').tap();
+  await button(page, 'Ukloni iz zbirke: El-Bekare, 45').tap();
+  await expect(page.getByTestId('collection-size')).toHaveText('1 ajet');
+  await button(page, 'Vrati').tap();
+  await expect(page.getByTestId('collection-size')).toHaveText('2 ajeta');
+  await button(page, 'Ukloni iz zbirke: El-Bekare, 45').tap();
+  await page.reload();
+  await expect(page.getByTestId('collection-size')).toHaveText('1 ajet');
+  await expect(page.getByTestId(/^collected-/)).toHaveAttribute('data-testid', 'collected-2-153');
+});
+
+test('a half-written note survives an over-long paste and a reload', async ({ page }) => {
+  await openMenu(page, 2, 255);
+  await button(page, 'Napiši bilješku').tap();
+  const field = page.getByTestId('note-text');
+  await field.pressSequentially('Prije navanja 🤲🏽');
+  await field.press('Home');
+  for (let step = 0; step < 6; step++) await field.press('ArrowRight');
+  await page.keyboard.press('Delete');
+  await page.keyboard.type('sp');
+  await page.keyboard.insertText('x'.repeat(4990));
+  await expect(page.getByRole('alert')).toContainText('najviše 5000 znakova');
+  await expect(field).toHaveValue('Prije spavanja 🤲🏽');
+  await expect(page.getByTestId('note-count')).toHaveText('16/5000');
+
+  await openSaved(page, 'Bilješke');
+  await button(page, /Nedovršena bilješka/).tap();
+  await button(page, 'Sačuvaj').tap();
+  await openSaved(page, 'Bilješke');
+  await expect(button(page, 'Bilješka Prije spavanja 🤲🏽')).toBeVisible();
+});
+
+test('a browser without a share sheet copies the text, and downloads the picture', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => delete Navigator.prototype.share);
+  await openMenu(page, 112, 1);
+  const arabic = (await page.getByTestId('arabic-112-1').textContent()).replace(/\u00a0١$/, '');
+  await page.getByTestId('action-share').tap();
+  await button(page, 'Podijeli tekst').tap();
+  await expect(page.getByText('Tekst je kopiran.')).toBeVisible();
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copied).toContain(arabic);
+  expect(copied).toMatch(/112:1\nPrijevod: Besim Korkut$/);
+
+  await openMenu(page, 2, 282);
+  await page.getByTestId('action-share').tap();
+  await button(page, 'Dodaj sljedeći ajet').tap();
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Podijeli sliku').tap()]);
+  expect(download.suggestedFilename()).toBe('kuran-2-282-283.png');
+  const picture = sharp(await download.path());
+  const { width, height } = await picture.metadata();
+  expect(width).toBeGreaterThan(1070);
+  // It holds the whole passage, not only what fits in the dialog, and its lowest quarter has ink.
+  expect(height).toBeGreaterThan(4 * width);
+  const quarter = Math.floor(height / 4);
+  const lowest = await picture.extract({ left: 0, top: 3 * quarter, width, height: quarter }).toBuffer();
+  expect((await sharp(lowest).stats()).channels[1].min).toBeLessThan(40);
+});
+
+test('with every verse bookmarked, few are drawn and the last is within reach', async ({ page }) => {
+  await page.addInitScript(() => {
+    const data = Object.fromEntries(Array.from({ length: 6236 }, (_, index) => [index + 1, 1799219808]));
+    localStorage.setItem('bookmarks', JSON.stringify({ version: 1, data }));
+  });
+  await page.goto('/sacuvano');
+  await expect(page.getByTestId('bookmark-1-1')).toBeVisible();
+  expect(await page.getByTestId(/^bookmark-/).count()).toBeLessThan(40);
+  await button(page, 'En-Nas').tap();
+  await expect(page.getByTestId('bookmark-114-6')).toBeAttached();
+});
+
+test('the saved verses and each step of the menu pass the accessibility rules', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.addInitScript(() => localStorage.setItem('bookmarks', '{"version":1,"data":{"262":1}}'));
+  for (const step of ['note', 'collection', 'share', undefined]) {
+    await page.goto('/sacuvano');
+    await page.getByTestId('bookmark-2-255').waitFor();
+    if (step) {
+      await button(page, /^Više radnji/).tap();
+      await page.getByTestId(`action-${step}`).tap();
+    }
+    await expect(page.getByText('Učitavanje…')).toBeHidden();
+    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+    expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  }
+});
