@@ -44,7 +44,7 @@ export function DhikrScreen(): ReactElement {
       }
     >
       <Card testID="open-counter" onPress={() => navigation.navigate('Counter')} style={styles.counter}>
-        <Icon name="finger-print-outline" size={32} />
+        <Icon name="repeat-outline" size={32} />
         <View style={styles.texts}>
           <Text size="label">{t('counter.title')}</Text>
           <Text size="caption" tone="soft" numberOfLines={1}>

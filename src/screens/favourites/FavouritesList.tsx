@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
-import type { Catalog } from '../../domain/catalog/catalog';
+import type { AudioItem, Catalog } from '../../domain/catalog/catalog';
 import type { ContentItem } from '../../domain/catalog/content';
 import type { VerseId } from '../../domain/quran/verses';
 import { selectBookmarkedVerses, selectBookmarksLoaded } from '../../state/bookmarks';
@@ -16,8 +16,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { contentStyles } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { BookmarkRow } from './BookmarkRow';
+import { RecordingRow } from './RecordingRow';
 
-type Entry = ContentItem | VerseId;
+type Entry = ContentItem | AudioItem | VerseId;
 
 interface Group {
   key: 'dua' | 'dhikr' | 'audio' | 'verse';
@@ -26,7 +27,7 @@ interface Group {
 
 function renderEntry({ item }: { item: Entry }): ReactElement {
   if (typeof item === 'number') return <BookmarkRow verse={item} />;
-  return <ItemRow item={item} />;
+  return 'kind' in item ? <RecordingRow item={item} /> : <ItemRow item={item} />;
 }
 
 export function FavouritesList({ catalog }: { catalog: Catalog }): ReactElement {
@@ -44,6 +45,7 @@ export function FavouritesList({ catalog }: { catalog: Catalog }): ReactElement 
   const groups: Group[] = [
     { key: 'dua', data: texts.filter(({ type }) => type === 'dua') },
     { key: 'dhikr', data: texts.filter(({ type }) => type === 'dhikr') },
+    { key: 'audio', data: among(catalog.audio, 'audio') },
     { key: 'verse', data: verses },
   ];
 

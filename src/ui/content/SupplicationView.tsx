@@ -35,7 +35,7 @@ export function SupplicationView({ item }: { item: Supplication }): ReactElement
       )}
       <Button
         primary
-        icon="finger-print-outline"
+        icon="repeat-outline"
         label={t('item.count', { count: item.target })}
         testID="dhikr-count"
         onPress={count}
