@@ -2,7 +2,7 @@
 import { isOffline } from '../../device/network';
 import type { AudioItem } from '../../domain/catalog/catalog';
 import { tracksOf } from '../../domain/catalog/tracks';
-import { sequelsOf } from '../../domain/playback/library';
+import { libraryOf, sequelsOf } from '../../domain/playback/library';
 import { resumePosition } from '../../domain/playback/progress';
 import {
   currentOf,
@@ -11,6 +11,7 @@ import {
   neighbourOf,
   startedWith,
   successorOf,
+  type Queue,
 } from '../../domain/playback/queue';
 import { positionOf, spotAt, spotOfVerse, START, type Spot } from '../../domain/playback/timeline';
 import { surahOf, type VerseId } from '../../domain/quran/verses';
@@ -56,11 +57,14 @@ const start =
     }
 
     const { id, durationSec } = item;
-    if (queued) dispatch(queueChanged((queue) => jumpedTo(queue, id)));
-    else if (currentOf(selectListening(getState()).queue) !== id) {
-      const sequels = sequelsOf(selectCatalog(getState())!, item);
-      dispatch(queueChanged((queue) => startedWith(queue, id, sequels)));
-    }
+    const catalog = selectCatalog(getState())!;
+    const arrange = (queue: Queue): Queue =>
+      (queued ? queue.itemIds.includes(id) : currentOf(queue) === id)
+        ? jumpedTo(queue, id)
+        : startedWith(queue, id, sequelsOf(catalog, item));
+    dispatch(
+      queueChanged((queue) => keeping(arrange(queue), (other) => libraryOf(catalog).items.has(other))),
+    );
 
     // The old session saves its position as it goes, and that may be this very item's.
     eject();

@@ -1,0 +1,63 @@
+// A series' episodes, under a button that plays the first unfinished one.
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useOffline } from '../../device/network';
+import type { Catalog, Series } from '../../domain/catalog/catalog';
+import { libraryOf } from '../../domain/playback/library';
+import { useAppSelector } from '../../state/hooks';
+import { selectProgress } from '../../state/listening/progress';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { AudioRow } from '../../ui/listen/AudioRow';
+import { usePlayOrOpen } from '../../ui/listen/usePlayOrOpen';
+import { useSeriesProgress } from '../../ui/listen/useSeriesProgress';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { contentStyles } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+
+function Summary({ series }: { series: Series }): ReactElement {
+  const { t } = useTranslation('listen');
+  const { episodeIds } = series;
+  const { share, label } = useSeriesProgress(series);
+  const next = useAppSelector((state) => episodeIds.find((id) => !selectProgress(state, id)?.completed));
+  const begun = useAppSelector((state) => episodeIds.some((id) => selectProgress(state, id)));
+  return (
+    <Card style={styles.summary}>
+      <Text role="heading" size="title">
+        {series.title}
+      </Text>
+      <Text tone="soft" testID="series-progress">
+        {label}
+      </Text>
+      <ProgressBar share={share} label={label} />
+      <Button
+        primary
+        icon="play"
+        label={t(begun && next ? 'continue' : 'series.begin')}
+        testID="series-play"
+        onPress={usePlayOrOpen(next ?? episodeIds[0]!)}
+      />
+    </Card>
+  );
+}
+
+export function Episodes({ catalog, series }: { catalog: Catalog; series: Series }): ReactElement {
+  const offline = useOffline();
+  const episodes = useMemo(
+    () => series.episodeIds.map((id) => libraryOf(catalog).items.get(id)!),
+    [catalog, series],
+  );
+  return (
+    <FlatList
+      data={episodes}
+      extraData={offline}
+      renderItem={({ item }) => <AudioRow item={item} offline={offline} />}
+      windowSize={5}
+      contentContainerStyle={contentStyles.list}
+      ListHeaderComponent={<Summary series={series} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: 10, marginVertical: 10 } });

@@ -1,0 +1,35 @@
+// Says why the last request did not play, until something plays or the user dismisses it.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { playerChanged, selectNowPlaying } from '../../state/listening/nowPlaying';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { usePalette } from '../theme/theme';
+import { Touchable } from '../Touchable';
+
+export function ProblemLine(): ReactElement | null {
+  const { t } = useTranslation(['listen', 'common']);
+  const dispatch = useAppDispatch();
+  const { warning } = usePalette();
+  const problem = useAppSelector((state) => selectNowPlaying(state).problem);
+  if (!problem) return null;
+  return (
+    <View role="alert" style={styles.line}>
+      <Icon name={problem === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'} color={warning} />
+      <Text testID="player-problem" style={styles.message}>
+        {t(`problems.${problem}`)}
+      </Text>
+      <Touchable onPress={() => dispatch(playerChanged({ problem: undefined }))} style={styles.dismiss}>
+        <Text size="label">{t('common:understood')}</Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingTop: 8 },
+  message: { flex: 1, fontSize: 15, lineHeight: 20 },
+  dismiss: { paddingHorizontal: 8 },
+});

@@ -1,0 +1,22 @@
+// Asks the host for new content. Unlike a background refresh, it tells how that went.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { refreshCatalog, selectCatalogRefreshing } from '../../state/catalog';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { Button } from '../Button';
+import { showToast } from '../toast';
+
+export function RefreshButton(): ReactElement {
+  const { t } = useTranslation('listen');
+  const dispatch = useAppDispatch();
+  const refreshing = useAppSelector(selectCatalogRefreshing);
+  return (
+    <Button
+      icon="refresh"
+      label={t(refreshing ? 'content.refreshing' : 'content.refresh')}
+      testID="refresh-content"
+      disabled={refreshing}
+      onPress={async () => showToast(t(`content.outcomes.${await dispatch(refreshCatalog())}`))}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+// The play and step buttons, shared by the audio bar and the Player.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectNowPlaying } from '../../state/listening/nowPlaying';
+import { player } from '../../state/listening/player';
+import { IconButton } from '../IconButton';
+import { usePalette } from '../theme/theme';
+
+export function PlayButton({ size }: { size: number }): ReactElement {
+  const { t } = useTranslation('listen');
+  const dispatch = useAppDispatch();
+  const { chosen, onChosen } = usePalette();
+  const action = useAppSelector((state) => (selectNowPlaying(state).status === 'paused' ? 'play' : 'pause'));
+  return (
+    <IconButton
+      icon={action}
+      label={t(`player.${action}`)}
+      testID={`player-${action}`}
+      size={size / 2}
+      color={onChosen}
+      onPress={() => dispatch(player((engine) => engine[action]()))}
+      style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: chosen }}
+    />
+  );
+}
+
+export function StepButton({ direction }: { direction: 1 | -1 }): ReactElement {
+  const { t } = useTranslation('listen');
+  const dispatch = useAppDispatch();
+  const name = direction > 0 ? 'next' : 'previous';
+  return (
+    <IconButton
+      icon={direction > 0 ? 'play-skip-forward' : 'play-skip-back'}
+      label={t(`player.${name}`)}
+      testID={`player-${name}`}
+      onPress={() => dispatch(player((engine) => engine.step(direction)))}
+    />
+  );
+}
