@@ -7,6 +7,51 @@ const ACCENT = '#009193';
 const branding = (name: string): string => `./generated/branding/${name}.png`;
 const android = (names: string[]): string[] => names.map((name) => `android.permission.${name}`);
 
+const UNUSED_PERMISSIONS = [
+  ...android(['ACCESS_FINE_LOCATION', 'ACTIVITY_RECOGNITION', 'SYSTEM_ALERT_WINDOW']),
+  ...android(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']),
+  // The rest come with expo-notifications' Maven dependencies: push, the install referrer and icon badges.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+const nextPrayer = { name: 'NextPrayer', label: 'Sljedeći vakat', description: 'Sljedeće namasko vrijeme.' };
+const dayTimes = { name: 'DayTimes', label: 'Vaktija', description: 'Šest današnjih vremena.' };
+const counter = { name: 'Counter', label: 'Brojač zikra', description: 'Broji zikr jednim dodirom.' };
+
+const iosWidget = ({ label, ...widget }: typeof counter, supportedFamilies: string[]): object => ({
+  ...widget,
+  displayName: label,
+  ios: { supportedFamilies },
+});
+
+const androidWidget = (widget: typeof counter, columns: number, rows: number): object => ({
+  ...widget,
+  // Before Android 12, n cells are asked for as 70n − 30 dp.
+  minWidth: `${70 * columns - 30}dp`,
+  minHeight: `${70 * rows - 30}dp`,
+  targetCellWidth: columns,
+  targetCellHeight: rows,
+  resizeMode: 'horizontal|vertical',
+  updatePeriodMillis: 30 * 60_000,
+});
+
 const config: ExpoConfig = {
   name: "Kur'an i vaktija",
   slug: 'kuran-i-vaktija',
@@ -17,6 +62,7 @@ const config: ExpoConfig = {
   icon: branding('icon'),
   ios: {
     bundleIdentifier: ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -35,13 +81,7 @@ const config: ExpoConfig = {
       backgroundColor: ACCENT,
     },
     permissions: android(['SCHEDULE_EXACT_ALARM']),
-    blockedPermissions: android([
-      'ACCESS_FINE_LOCATION',
-      'ACTIVITY_RECOGNITION',
-      'READ_EXTERNAL_STORAGE',
-      'SYSTEM_ALERT_WINDOW',
-      'WRITE_EXTERNAL_STORAGE',
-    ]),
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: 'single', lang: 'bs', favicon: branding('favicon') },
   plugins: [
@@ -72,6 +112,29 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sensors', { motionPermission: false }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${ID}.widgets`,
+        groupIdentifier: `group.${ID}`,
+        widgets: [
+          iosWidget(nextPrayer, ['systemSmall', 'accessoryRectangular', 'accessoryInline']),
+          iosWidget(dayTimes, ['systemMedium', 'systemLarge', 'accessoryRectangular']),
+          iosWidget(counter, ['systemSmall', 'accessoryRectangular', 'accessoryCircular']),
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          androidWidget(nextPrayer, 2, 2),
+          androidWidget(dayTimes, 4, 1),
+          androidWidget(counter, 2, 2),
+        ],
+      },
+    ],
+    '@bacons/apple-targets',
     ['./tools/native/plugin.js', { storageMegabytes: 256 }],
   ],
 };

@@ -9,8 +9,6 @@ import { startScheduler } from './reminderScheduler';
 import { createStore } from './store';
 import { openStore } from './testing/openStore';
 
-jest.mock('../device/notifier', () => jest.requireActual('../device/testing/notifier'));
-
 const settle = () => jest.advanceTimersByTimeAsync(10);
 const moments = () => phone.scheduled.map(({ fireAt }) => fireAt);
 let setAppState;

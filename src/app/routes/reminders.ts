@@ -9,4 +9,8 @@ export const remindersRoutes: Routes = {
       async () => (await import('../../screens/reminders/RemindersScreen')).RemindersScreen,
     ),
   },
+  Qibla: {
+    path: 'kibla',
+    component: onDemand(async () => (await import('../../screens/qibla/QiblaScreen')).QiblaScreen),
+  },
 };

@@ -1,14 +1,17 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { linking } from '../../app/links';
 import { renderApp } from '../../app/testing/renderApp';
 import { arrivedBy, phone, resetPhone } from '../../device/testing/notifier';
 import { MINUTE } from '../../domain/calendar/days';
 import { clockIn } from '../../domain/calendar/zones';
+import { LINK_PREFIX } from '../../domain/links';
 import { timesOn } from '../../domain/prayer/times';
+import { planReminders } from '../../domain/reminders/plan';
+import { DEFAULT_REMINDERS } from '../../domain/reminders/reminders';
 import { cityChosen, selectPrayerSetup } from '../../state/prayerSettings';
 import { startScheduler } from '../../state/reminderScheduler';
-
-jest.mock('../../device/notifier', () => jest.requireActual('../../device/testing/notifier'));
 
 async function open(system, storage?) {
   resetPhone(system);
@@ -80,4 +83,16 @@ test('time, content and sound are scheduled, and survive a restart', async () =>
   expect(screen.getByText('U 07:05 · Dova dana · Zvono')).toBeOnTheScreen();
   await waitFor(() => expect(phone.scheduled).toHaveLength(7));
   expect(phone.scheduled[0]).toMatchObject({ sound: 'zvono', link: 'kuranivaktija://danas/dua' });
+});
+
+test.each([
+  ['morning', 'DhikrCategory', { category: 'morning' }],
+  ['evening', 'DhikrCategory', { category: 'evening' }],
+  ['bedtime', 'DhikrCategory', { category: 'sleep' }],
+  ['daily', 'DailyPick', { type: 'ayah' }],
+])('the %s reminder links to its screen', (kind, name, params) => {
+  const reminders = { ...DEFAULT_REMINDERS, [kind]: { ...DEFAULT_REMINDERS[kind], enabled: true } };
+  const [{ message }] = planReminders(reminders, undefined, Date.now());
+  const { routes } = getStateFromPath(message.link.replace(LINK_PREFIX, ''), linking.config);
+  expect(routes.at(-1)).toMatchObject({ name, params });
 });

@@ -1,0 +1,4 @@
+// The browser has no widgets.
+import type * as ios from './widgets';
+
+export const startWidgets: typeof ios.startWidgets = () => undefined;

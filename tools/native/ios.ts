@@ -1,0 +1,62 @@
+// Checks the generated Xcode project.
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { LINK_PREFIX } from '../../src/domain/links';
+import { toneFile, TONES } from '../../src/domain/reminders/sounds';
+
+const ID = 'ba.kuranivaktija.app';
+const APP = 'Kuranivaktija';
+const WIDGETS = 'ExpoWidgetsTarget';
+
+/** The distinct values of a pattern's first group, sorted. */
+const found = (text: string, pattern: RegExp): string[] =>
+  [...new Set([...text.matchAll(pattern)].map((match) => match[1]!))].sort();
+
+const keysOf = (plist: string): string[] => found(plist, /<key>(.*?)<\/key>/g);
+
+/** The strings between a key and the next one. */
+const stringsAt = (plist: string, key: string): string[] =>
+  found(plist.split(`<key>${key}</key>`)[1]?.split('<key>')[0] ?? '', /<string>(.*?)<\/string>/g);
+
+export function checkIosProject(folder: string): void {
+  const read = (path: string): string => readFileSync(join(folder, path), 'utf8');
+
+  const project = read(`${APP}.xcodeproj/project.pbxproj`);
+  assert.deepEqual(found(project, /PRODUCT_BUNDLE_IDENTIFIER = "?([\w.]+)/g), [
+    ID,
+    `${ID}.watch`,
+    `${ID}.widgets`,
+  ]);
+  assert.deepEqual(found(project, /\/\* (\S+ in Embed [\w ]+) \*\//g), [
+    `${WIDGETS}.appex in Embed Foundation Extensions`,
+    'VaktijaWatch.app in Embed Watch Content',
+  ]);
+  assert.deepEqual(found(project, /(\w+\.wav) in Resources/g), TONES.map(toneFile).sort());
+  assert.deepEqual(found(read(`${WIDGETS}/index.swift`), /^\s+(NextPrayer|DayTimes|Counter)\(\)/gm), [
+    'Counter',
+    'DayTimes',
+    'NextPrayer',
+  ]);
+
+  // The group is the only entitlement: in particular, there is none for push.
+  const groups = 'com.apple.security.application-groups';
+  for (const target of [APP, WIDGETS]) {
+    const entitlements = read(`${target}/${target}.entitlements`);
+    assert.deepEqual(keysOf(entitlements), [groups]);
+    assert.deepEqual(stringsAt(entitlements, groups), [`group.${ID}`]);
+    assert.deepEqual(stringsAt(read(`${target}/Info.plist`), 'ExpoWidgetsAppGroupIdentifier'), [
+      `group.${ID}`,
+    ]);
+  }
+
+  const info = read(`${APP}/Info.plist`);
+  assert.deepEqual(
+    keysOf(info).filter((key) => key.includes('UsageDescription')),
+    ['NSLocationWhenInUseUsageDescription'],
+  );
+  assert.deepEqual(stringsAt(info, 'UIBackgroundModes'), ['audio']);
+  assert.deepEqual(stringsAt(info, 'CFBundleDevelopmentRegion'), ['bs']);
+  assert.deepEqual(stringsAt(info, 'CFBundleLocalizations'), ['bs']);
+  assert.deepEqual(stringsAt(info, 'CFBundleURLSchemes'), [ID, LINK_PREFIX.replace('://', '')]);
+}
