@@ -24,9 +24,12 @@ export function BookmarkList(): ReactElement {
   const loaded = useAppSelector(selectBookmarksLoaded);
   const [removed, setRemoved] = useState<{ verse: VerseId; createdAt?: number }>();
 
-  function remove(verse: VerseId): void {
-    setRemoved({ verse, createdAt: bookmarks[verse] });
-    dispatch(bookmarkRemoved(verse));
+  // Comparing the lists catches a removal made through the verse menu too.
+  const [seen, setSeen] = useState({ verses, bookmarks });
+  if (seen.bookmarks !== bookmarks) {
+    const verse = seen.verses.find((former) => !(former in bookmarks));
+    setRemoved(verse && { verse, createdAt: seen.bookmarks[verse] });
+    setSeen({ verses, bookmarks });
   }
 
   return (
@@ -42,7 +45,7 @@ export function BookmarkList(): ReactElement {
               <IconButton
                 icon="bookmark"
                 label={t('bookmark.remove', { verse: verseLabel(verse) })}
-                onPress={() => remove(verse)}
+                onPress={() => dispatch(bookmarkRemoved(verse))}
               />
             }
           />

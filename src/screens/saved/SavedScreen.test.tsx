@@ -27,6 +27,12 @@ test('bookmarks stand in the mushaf’s order under their surahs, and a removal 
   await press('Vrati');
   expect(await ids()).toContain('bookmark-2-255');
   expect(selectBookmarks(store.getState())[KURSI]).toBe(5);
+
+  await press('Više radnji: El-Bekare, 255');
+  await press('Ukloni oznaku$');
+  expect(await ids()).not.toContain('bookmark-2-255');
+  await press('Vrati');
+  expect(await ids()).toContain('bookmark-2-255');
 });
 
 test('a long list draws only its first rows, and can be narrowed to a surah', async () => {
