@@ -32,12 +32,7 @@ function readCities(): City[] {
 }
 
 export const step: Step = {
-  inputs: [
-    'tools/prayer/*',
-    'src/domain/prayer/{solar,prayers}.ts',
-    'src/domain/calendar/days.ts',
-    'node_modules/{adhan,@kmaslesa/vaktija}/package.json',
-  ],
+  inputs: ['tools/prayer/*', 'node_modules/{adhan,@kmaslesa/vaktija}/package.json'],
   run(outDir) {
     const cities = readCities();
     const sarajevo = sarajevoTable(cities.find(({ id }) => id === 'sarajevo')!);

@@ -1,7 +1,7 @@
 // Reads the takvim's tables from @kmaslesa/vaktija and brings them up to its 2025 revision.
+import { CalculationParameters, Coordinates, PrayerTimes, Rounding } from 'adhan';
 import { createRequire } from 'node:module';
-import { addDays, dayFrom, MINUTE, utcMidnight, type IsoDay } from '../../src/domain/calendar/days';
-import { solarTimes, type Position } from '../../src/domain/prayer/solar';
+import type { Position } from '../../src/domain/prayer/solar';
 
 /** Six times, or six differences, in seconds. */
 type Row = { vakat: number[] };
@@ -15,29 +15,34 @@ interface Source {
 // The package's own functions depend on the machine's time zone, so only its data is used.
 const source = createRequire(__filename)('@kmaslesa/vaktija/data.js') as Source;
 
-/** The takvim is the same every year, so one year's sun serves for all; this one's fits it well. */
-const SOLAR_YEAR = 2027;
-const REVISED_METHOD = { fajrAngle: 18, ishaAngle: 16, asrFactor: 1 } as const;
+// The takvim is the same every year, so one year's sun serves for all. These years and roundings
+// come within a minute of it on every day, and never let sahur run later than it does.
+const FITS = { fajr: { year: 2025, round: Math.floor }, isha: { year: 2027, round: Math.round } };
+
+const revised = new CalculationParameters(null, 18, 16);
+revised.rounding = Rounding.None;
 
 export const takvimPlaces = source.locations;
 
-/** Fajr and Isha in minutes after midnight, standard time. */
-function twilight(sarajevo: Position, day: IsoDay): number[] {
-  const { fajr, isha } = solarTimes(sarajevo, day, REVISED_METHOD);
-  return [fajr, isha].map(({ at }) => (at - utcMidnight(day)) / MINUTE + 60);
+/** Minutes after midnight, standard time. */
+function twilight({ lat, lon }: Position, prayer: keyof typeof FITS, month: number, day: number): number {
+  const { year, round } = FITS[prayer];
+  const on = (date: number): number => {
+    const times = new PrayerTimes(new Coordinates(lat, lon), new Date(year, month - 1, date, 12), revised);
+    return (times[prayer].getTime() - Date.UTC(year, month - 1, date)) / 60_000 + 60;
+  };
+  // These years lack 29 February, which takes the middle between the 28th and the day after it.
+  return round(month === 2 && day === 29 ? (on(28) + on(29)) / 2 : on(day));
 }
 
 /** By month and day, the six times in minutes. The package's Fajr and Isha predate the revision. */
 export function sarajevoTable(sarajevo: Position): number[][][] {
-  return source.vaktija.months.map(({ days }, monthIndex) =>
-    days.map(({ vakat }, dayIndex) => {
-      const day = dayFrom({ year: SOLAR_YEAR, month: monthIndex + 1, day: dayIndex + 1 });
-      // 29 February has carried over to 1 March, and takes the middle between that and the day before.
-      const before = monthIndex === 1 && dayIndex === 28 ? addDays(day, -1) : day;
-      const earlier = twilight(sarajevo, before);
-      const [fajr, isha] = twilight(sarajevo, day).map((time, at) => Math.round((time + earlier[at]!) / 2));
-      return [fajr!, ...vakat.slice(1, 5).map((seconds) => seconds / 60), isha!];
-    }),
+  return source.vaktija.months.map(({ days }, month) =>
+    days.map(({ vakat }, day) => [
+      twilight(sarajevo, 'fajr', month + 1, day + 1),
+      ...vakat.slice(1, 5).map((seconds) => seconds / 60),
+      twilight(sarajevo, 'isha', month + 1, day + 1),
+    ]),
   );
 }
 

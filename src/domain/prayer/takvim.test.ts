@@ -28,12 +28,13 @@ test.each([
   ['Trebinje', '2027-09-23', '04:58 06:27 12:40 16:03 18:50 20:09'],
   ['Velika Kladuša', '2027-06-21', '02:45 05:02 12:59 17:11 20:54 22:50'],
   ['Novi Pazar', '2027-03-08', '04:28 05:59 11:50 15:02 17:41 18:59'],
-])('%s on %s is %s, with Fajr and Isha within 2 minutes', (name, day, printed) => {
+])('%s on %s is %s, with Fajr and Isha within a minute and Fajr never later', (name, day, printed) => {
   const expected = printed.split(' ');
   const clocks = clocksOn(setupOf(places.find((place) => place.name === name).id), day);
   expect(clocks.slice(1, 5)).toEqual(expected.slice(1, 5));
+  expect(minutes(clocks[0])).toBeLessThanOrEqual(minutes(expected[0]));
   for (const at of [0, 5])
-    expect(Math.abs(minutes(clocks[at]) - minutes(expected[at]))).toBeLessThanOrEqual(2);
+    expect(Math.abs(minutes(clocks[at]) - minutes(expected[at]))).toBeLessThanOrEqual(1);
 });
 
 test.each([
