@@ -79,7 +79,7 @@ export const prayer = {
   },
   ramadan: {
     title: 'Ramazanska vaktija',
-    heading: 'Ramazan {{year}}.',
+    heading: 'Ramazan {{year}}. / {{civilYear}}.',
     day: '{{day}}. dan ramazana',
     fajr: 'Sehur do',
     maghrib: 'Iftar',

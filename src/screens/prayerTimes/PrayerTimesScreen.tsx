@@ -9,7 +9,9 @@ import { CityRow } from '../../ui/prayer/CityRow';
 import { PeriodBar } from '../../ui/prayer/PeriodBar';
 import { TimesTable } from '../../ui/prayer/TimesTable';
 import { WithCity } from '../../ui/prayer/WithCity';
+import { PrayerReminders } from '../../ui/reminders/PrayerReminders';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { useToday } from '../../ui/useToday';
 
 function Week({ setup }: { setup: PrayerSetup }): ReactElement {
@@ -30,6 +32,10 @@ function Week({ setup }: { setup: PrayerSetup }): ReactElement {
         onStep={(step) => setWeeksAhead(weeksAhead + step)}
       />
       <TimesTable setup={setup} days={daysFrom(first, 7)} columns={columns} />
+      <Text role="heading" size="title">
+        {t('week.reminders')}
+      </Text>
+      <PrayerReminders />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 // Sahur and iftar for every day of this Ramadan, or of the next.
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { partsOf } from '../../domain/calendar/days';
 import { hijriOf, ramadanDays } from '../../domain/calendar/hijri';
 import type { PrayerSetup } from '../../domain/prayer/times';
 import { useAppSelector } from '../../state/hooks';
@@ -23,7 +24,7 @@ function Month({ setup }: { setup: PrayerSetup }): ReactElement {
     <Screen title={t('title')}>
       <CityRow />
       <Text role="heading" size="label" centered>
-        {t('heading', { year: hijriOf(days[0]!, correction).year })}
+        {t('heading', { year: hijriOf(days[0]!, correction).year, civilYear: partsOf(days[0]!).year })}
       </Text>
       <TimesTable
         numbered

@@ -21,7 +21,8 @@ interface Props {
   numbered?: boolean;
 }
 
-const CELL_WIDTH = 41;
+const CELL_WIDTH = 39;
+const ESTIMATE_WIDTH = 46;
 
 export function TimesTable({ setup, days, columns, numbered }: Props): ReactElement {
   const styles = useStyles();
@@ -31,8 +32,11 @@ export function TimesTable({ setup, days, columns, numbered }: Props): ReactElem
   // With large text the table scrolls sideways, so that no time is broken or cut.
   const cell = [styles.cell, { minWidth: CELL_WIDTH * fontScale }];
   const number = { width: CELL_WIDTH * fontScale };
-  const tight = width / fontScale / columns.length < 62;
+  const tight = width / fontScale / columns.length < 64;
   const rows = days.map((day) => ({ day, times: columns.map(({ prayer }) => timesOn(setup, day)[prayer]) }));
+  const cells = columns.map((_, at) =>
+    rows.some(({ times }) => times[at]!.estimated) ? [cell, { minWidth: ESTIMATE_WIDTH * fontScale }] : cell,
+  );
 
   return (
     <>
@@ -41,8 +45,8 @@ export function TimesTable({ setup, days, columns, numbered }: Props): ReactElem
           <View aria-hidden style={styles.row}>
             {numbered && <View style={number} />}
             <View style={cell} />
-            {columns.map(({ label }) => (
-              <Text key={label} size="caption" tone="soft" style={[cell, tight && styles.tightHeading]}>
+            {columns.map(({ label }, at) => (
+              <Text key={label} size="caption" tone="soft" style={[cells[at], tight && styles.tightHeading]}>
                 {label}
               </Text>
             ))}
@@ -69,7 +73,7 @@ export function TimesTable({ setup, days, columns, numbered }: Props): ReactElem
                   {`${SHORT_WEEKDAYS[weekdayOf(day)]}\n${partsOf(day).day}.\u202f${partsOf(day).month}.`}
                 </Text>
                 {labels.map((label, at) => (
-                  <Text key={at} style={[cell, styles.time, tight && styles.tightTime, ink]}>
+                  <Text key={at} style={[cells[at], styles.time, tight && styles.tightTime, ink]}>
                     {label}
                   </Text>
                 ))}
@@ -92,7 +96,7 @@ const useStyles = themedStyles((palette) => ({
   cell: { flexGrow: 1, width: 0, textAlign: 'center' },
   time: { fontSize: 14, fontWeight: '600', fontVariant: ['tabular-nums'] },
   tightHeading: { fontSize: 11 },
-  tightTime: { fontSize: 12 },
+  tightTime: { fontSize: 12, fontWeight: '400' },
   today: { backgroundColor: palette.chosen },
   todayInk: { color: palette.onChosen },
 }));
