@@ -63,7 +63,7 @@ export const reminders = {
     here: 'Prema tvojoj lokaciji',
     city: 'Prema gradu: {{city}}',
     noLocation: 'Lokacija nije dostupna, pa se smjer računa prema gradu.',
-    points: { north: 'S', east: 'I', south: 'J', west: 'Z' },
+    points: { north: 'Sjever', east: 'Istok', south: 'Jug', west: 'Zapad' },
     facing: 'Telefon je okrenut prema kibli',
     right: 'Okreni se {{degrees}}° udesno',
     left: 'Okreni se {{degrees}}° ulijevo',

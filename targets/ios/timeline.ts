@@ -15,7 +15,15 @@ export function timelineOf(
   { week, notice, picks }: Snapshot,
   now: number,
 ): WidgetTimelineEntry<TimesProps>[] {
-  const ahead = week.periods.filter(({ until }) => until > now);
+  // The picks end with the phone's day, which need not be the city's.
+  const cutAtPicks = (period: Period): Period[] =>
+    period.from < picks.until && picks.until < period.until
+      ? [
+          { ...period, until: picks.until },
+          { ...period, from: picks.until },
+        ]
+      : [period];
+  const ahead = week.periods.flatMap(cutAtPicks).filter(({ until }) => until > now);
   const props = { link: LINK_PREFIX, notice };
   return [
     ...ahead.map(({ day, ...period }) => ({

@@ -50,6 +50,8 @@ export function checkIosProject(folder: string): void {
     ]);
   }
 
+  assert.match(read(`${APP}/AppDelegate.swift`), /isExcludedFromBackup = true/);
+
   const info = read(`${APP}/Info.plist`);
   assert.deepEqual(
     keysOf(info).filter((key) => key.includes('UsageDescription')),

@@ -1,6 +1,8 @@
-// A config plugin for the Android settings that Expo's configuration has no key for.
+// A config plugin for the settings that Expo's configuration has no key for.
 const {
   AndroidConfig,
+  CodeGenerator,
+  withAppDelegate,
   withAndroidManifest,
   withGradleProperties,
   withPlugins,
@@ -31,4 +33,27 @@ const withStorageLimit = (config, { storageMegabytes }) =>
     return mod;
   });
 
-module.exports = (config, props) => withPlugins(config, [withLeftToRightLayout, [withStorageLimit, props]]);
+/**
+ * Downloads and the catalog live in Documents, which iOS would otherwise copy to iCloud.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withDocumentsOutOfBackup = (config) =>
+  withAppDelegate(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      tag: 'documents-out-of-backup',
+      comment: '//',
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      newSrc: [
+        '    var documents = URL.documentsDirectory',
+        '    var backup = URLResourceValues()',
+        '    backup.isExcludedFromBackup = true',
+        '    try? documents.setResourceValues(backup)',
+      ].join('\n'),
+    }).contents;
+    return mod;
+  });
+
+module.exports = (config, props) =>
+  withPlugins(config, [withLeftToRightLayout, withDocumentsOutOfBackup, [withStorageLimit, props]]);

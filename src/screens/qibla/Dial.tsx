@@ -24,10 +24,10 @@ const Rose = memo(function Rose({ bearing }: { bearing: number }): ReactElement 
         />
       ))}
       {POINTS.map((point, index) => (
-        <G key={point} transform={`rotate(${index * 90}) translate(0 -80) rotate(${-index * 90})`}>
+        <G key={point} transform={`rotate(${index * 90}) translate(0 -80)`}>
           <Text
             y={4.5}
-            fontSize={13}
+            fontSize={10}
             fontFamily="sans-serif"
             fontWeight="700"
             textAnchor="middle"
@@ -40,7 +40,7 @@ const Rose = memo(function Rose({ bearing }: { bearing: number }): ReactElement 
       <G transform={`rotate(${bearing})`}>
         <Path d="M0 -50 L8 0 H-8 Z" fill={warning} />
         <Path d="M0 34 L8 0 H-8 Z" fill={outline} />
-        <G transform={`translate(0 -62) rotate(${-bearing})`}>
+        <G transform="translate(0 -62)">
           <Rect x={-7} y={-7} width={14} height={14} rx={1} fill="#111111" stroke={text} strokeWidth={0.8} />
           <Rect x={-6.6} y={-3.5} width={13.2} height={2} fill={warning} />
         </G>
