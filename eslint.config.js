@@ -19,9 +19,12 @@ const screenZones = readdirSync(join(__dirname, 'src/screens')).map((screen) => 
 const tests = ['**/*.test.*', '**/testing/**', 'e2e/**'];
 
 module.exports = [
-  { ignores: ['generated', 'dist', 'build', 'android', 'ios', 'published', '.expo'] },
+  { ignores: ['generated', '**/dist', 'build', 'android', 'ios', 'published', '.expo'] },
   ...expo,
-  { files: ['*.js', 'tools/**/*.{js,mjs}', 'targets/**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', 'tools/**/*.{js,mjs}', 'targets/**/*.js', 'bench/baseline/*.js'],
+    languageOptions: { globals: globals.node },
+  },
   { files: tests, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -18,6 +18,28 @@
       #root {
         display: flex;
       }
+      input[type='range'] {
+        appearance: none;
+        background: transparent;
+      }
+      input[type='range']::-webkit-slider-runnable-track {
+        height: 4px;
+        border-radius: 2px;
+        background: #ffffff80;
+      }
+      input[type='range']::-moz-range-track {
+        height: 4px;
+        border-radius: 2px;
+        background: #ffffff80;
+      }
+      input[type='range']::-webkit-slider-thumb {
+        appearance: none;
+        width: 20px;
+        height: 20px;
+        margin-top: -8px;
+        border-radius: 10px;
+        background: #fff;
+      }
     </style>
   </head>
   <body>

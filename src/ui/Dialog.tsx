@@ -1,7 +1,15 @@
 // The centred dialog: its title is a pill on the top edge, and a pill closes it. It shows while it is mounted.
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -13,7 +21,7 @@ interface Props {
   onClose(): void;
   /** The main button; beside it the closing one reads "Odustani". */
   confirm?: { label: string; onPress(): void; testID?: string };
-  /** Stays in sight above the scrolling content. */
+  /** Stays in sight above the scrolling content, where there is room. */
   pinned?: ReactNode;
   children: ReactNode;
 }
@@ -22,6 +30,8 @@ export function Dialog({ title, onClose, confirm, pinned, children }: Props): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height / fontScale >= 640;
   return (
     <Modal
       transparent
@@ -40,13 +50,14 @@ export function Dialog({ title, onClose, confirm, pinned, children }: Props): Re
               {title}
             </Text>
           </View>
-          {pinned}
+          {roomy && pinned && <View style={styles.content}>{pinned}</View>}
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
             contentContainerStyle={styles.content}
           >
+            {!roomy && pinned}
             {children}
           </ScrollView>
           <View style={styles.buttons}>

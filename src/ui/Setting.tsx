@@ -37,7 +37,8 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderRadius: 20,
-    backgroundColor: palette.card,
+    // Translucent, so that it stands out on the sheet and in a dialog alike.
+    backgroundColor: '#00000026',
   },
   label: { flex: 1 },
 }));
