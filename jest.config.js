@@ -2,7 +2,7 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const assetsAsPaths = { '\\.(data|webp)$': '<rootDir>/tools/jest/assetPath.js' };
 const esModules =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|immer|@reduxjs|react-redux|adhan|@formatjs';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|immer|@reduxjs|react-redux|adhan|@formatjs|fast-check|pure-rand';
 // Jest cannot run `import()` itself, so it becomes a deferred `require`.
 const babel = [
   'babel-jest',

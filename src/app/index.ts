@@ -4,7 +4,6 @@ import { createElement } from 'react';
 import { deviceStorage } from '../device/keyValue';
 import { createStore } from '../state/store';
 import { App } from './App';
-import { startListening } from './services/listening';
 import { startReminders } from './services/reminders';
 import { startWidgets } from './services/widgets';
 
@@ -12,6 +11,5 @@ const store = createStore(deviceStorage);
 
 registerRootComponent(() => createElement(App, { store }));
 
-startListening(store);
 startReminders(store);
 startWidgets(store);

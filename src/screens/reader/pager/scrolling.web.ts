@@ -13,7 +13,14 @@ export const pagerCellStyle = css({ scrollSnapAlign: 'start', scrollSnapStop: 'a
 export const anchoredProps: typeof phone.anchoredProps = { style: css({ overflowAnchor: 'none' }) };
 
 export const holdStill: typeof phone.holdStill = (scroller, height) => {
-  (scroller as unknown as HTMLElement).scrollTop += height;
+  const element = scroller as unknown as HTMLElement;
+  // Nothing moved on screen, but react-native-web would end a long press on hearing of this scroll.
+  const mute = (event: Event): void => {
+    if (event.target === element) event.stopPropagation();
+  };
+  addEventListener('scroll', mute, true);
+  requestAnimationFrame(() => removeEventListener('scroll', mute, true));
+  element.scrollTop += height;
 };
 
 export const pinchableStyle = css({ touchAction: 'pan-x pan-y' });

@@ -1,3 +1,0 @@
-import type { AppStore } from '../../state/types';
-
-export function startListening(_store: AppStore): void {}
