@@ -1,17 +1,16 @@
 // `npm run host`: serves a published folder or, with no folder, test sounds.
 import type { Express } from 'express';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { isIPv6, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 import { runCommand, typedPath } from './cli';
 import { createFixtureHost } from './fixture/fixtureHost';
 import { switchesSchema } from './fixture/switches';
+import { DEFAULT_PORT, listen, LOOPBACK } from './listen';
 import { createHost } from './server';
 
-const USAGE = `Usage: npm run host -- [folder] [--port 8787] [--address 127.0.0.1]
+const USAGE = `Usage: npm run host -- [folder] [--port ${DEFAULT_PORT}] [--address ${LOOPBACK}]
 With no folder it serves test sounds, and takes these switches:
   --delay <ms>  --status <400-599>  --drop  --only <catalog|audio>  --version <n>`;
 
@@ -29,8 +28,8 @@ runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      port: { type: 'string', default: '8787' },
-      address: { type: 'string', default: '127.0.0.1' },
+      port: { type: 'string', default: `${DEFAULT_PORT}` },
+      address: { type: 'string', default: LOOPBACK },
       help: { type: 'boolean' },
       delay: { type: 'string' },
       status: { type: 'string' },
@@ -56,10 +55,6 @@ runCommand(async () => {
     version: toNumber(flags.version),
   });
   const app = folder === undefined ? await createFixtureHost(switches) : publishedHost(typedPath(folder));
-  const server = app.listen(Number(port), address);
-  await once(server, 'listening').catch((error: Error) => {
-    throw new Error(`${error.message}\nChoose another --port or --address.`);
-  });
-  const url = `http://${isIPv6(address) ? `[${address}]` : address}:${(server.address() as AddressInfo).port}`;
+  const url = await listen(app, Number(port), address);
   console.log(`Serving ${folder ?? 'test sounds'} at ${url}`);
 });
