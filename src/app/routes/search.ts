@@ -7,4 +7,8 @@ export const searchRoutes: Routes = {
     path: 'kuran',
     component: onDemand(async () => (await import('../../screens/quran-index/IndexScreen')).IndexScreen),
   },
+  Search: {
+    path: 'trazi',
+    component: onDemand(async () => (await import('../../screens/search/SearchScreen')).SearchScreen),
+  },
 };
