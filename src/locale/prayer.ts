@@ -1,5 +1,8 @@
 // Strings of the cities, the times, Home, the calendar and Settings.
+import { about } from './about';
+
 export const prayer = {
+  about,
   names: {
     fajr: 'Zora',
     sunrise: 'Izlazak sunca',

@@ -1,4 +1,4 @@
-// Home, the prayer times, the calendar and Settings.
+// Home, the prayer times, the calendar, Settings and About.
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import { onDemand } from '../../ui/onDemand';
 import type { Routes } from './route';
@@ -26,5 +26,9 @@ export const prayerRoutes: Routes = {
   Settings: {
     path: 'postavke',
     component: onDemand(async () => (await import('../../screens/settings/SettingsScreen')).SettingsScreen),
+  },
+  About: {
+    path: 'o-aplikaciji',
+    component: onDemand(async () => (await import('../../screens/about/AboutScreen')).AboutScreen),
   },
 };

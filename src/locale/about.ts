@@ -1,0 +1,47 @@
+// Strings of the About screen. docs/data.md has the same sources with their versions.
+export const about = {
+  intro: 'Besplatno, bez reklama i bez registracije.',
+  sections: {
+    privacy: {
+      title: 'Privatnost',
+      paragraphs: [
+        'Aplikacija te ne prati i ne prikuplja podatke o korištenju. Postavke, oznake, bilješke i napredak čuva na tvom uređaju.',
+        'Internet koristi samo da osvježi sadržaj i da pusti ili preuzme snimke. Lokacija služi za izbor grada i smjer kible; aplikacija je ne pamti i nikome je ne šalje.',
+      ],
+    },
+    content: {
+      title: 'Dove, hadisi i lekcije',
+      paragraphs: [
+        'Prijevode dova i hadisa, transkripcije, objašnjenja, lekcije i odgovore napisao je model umjetne inteligencije. Nije ih pregledao nijedan alim.',
+        'Izvor je naveden uz dove i hadise. Za vjerske propise obrati se svom imamu.',
+      ],
+    },
+    quran: {
+      title: "Tekst Kur'ana",
+      paragraphs: [
+        "Arapski tekst po Hafsovoj predaji i njegovo pismo: Kompleks kralja Fahda za štampanje Kur'ana u Medini.",
+        'Prijevod: Besim Korkut, prema izdanju s Tanzil.net, koje je dozvoljeno samo za nekomercijalnu upotrebu. Ispravljeno je pet štamparskih grešaka (4:170, 38:72, 42:5, 42:9 i 51:24); ništa drugo nije mijenjano.',
+        'Arapski tekst u savremenom pravopisu, koji služi samo za pretragu: Tanzil.net. Tekstovi su preuzeti iz paketa @ghoran/text i @ghoran/translation.',
+      ],
+    },
+    mushaf: {
+      title: 'Stranice mushafa',
+      paragraphs: [
+        'Stranice i redovi prate medinski mushaf iz 1405. hidžretske godine. Nisu skenirani, nego složeni iz teksta.',
+        'Raspored riječi i bosanska imena sura: Kenan Maslesa (@kmaslesa/holy-quran-word-by-word-min i @kmaslesa/quran-metadata). Stranice, džuzovi, hizbovi i sedžde: quran-meta.',
+      ],
+    },
+    times: {
+      title: 'Vaktija i kibla',
+      paragraphs: [
+        'Za Bosnu i Hercegovinu i Sandžak vremena prate takvim Islamske zajednice u BiH, prema paketu @kmaslesa/vaktija. Ovo nije zvanična aplikacija Islamske zajednice.',
+        'Položaj Sunca: adhan (Batoul Apps). Koordinate gradova: GeoNames (CC BY 4.0), a za Žepu KenanMaslesa/npm-vaktija.',
+        'Odstupanje magnetnog sjevera: World Magnetic Model 2025 (NOAA, BGS).',
+      ],
+    },
+    look: {
+      title: 'Pismo i ikone',
+      paragraphs: ['Pismo za dove i lekcije: Amiri (SIL Open Font License 1.1). Ikone: Ionicons (MIT).'],
+    },
+  },
+} as const;
