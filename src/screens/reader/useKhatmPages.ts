@@ -1,5 +1,49 @@
 // Counts the pages that the user keeps open toward the khatm.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
 import type { Page } from '../../domain/quran/pages';
+import { useAppStore } from '../../state/hooks';
 
-/** `pages` is what the Reader shows in Reading mode: one page, or the two of a spread. Otherwise it is empty. */
-export function useKhatmPages(_pages: readonly Page[]): void {}
+const COUNTS_AFTER_MS = 5000;
+
+/**
+ * `pages` is what the Reader shows in Reading mode: one page, or the two of a spread. Otherwise it is empty.
+ * It must keep its identity while the same pages show.
+ */
+export function useKhatmPages(pages: readonly Page[]): void {
+  const store = useAppStore();
+  const focused = useIsFocused();
+  const seen = useRef({ pages, ms: 0 });
+
+  useEffect(() => {
+    if (seen.current.pages !== pages) seen.current = { pages, ms: 0 };
+    if (!focused || pages.length === 0) return;
+    const visit = seen.current;
+    let running: { since: number; timer: ReturnType<typeof setTimeout> } | undefined;
+
+    async function count(): Promise<void> {
+      // Coming back to this page starts over, since it may be another day by then.
+      running = undefined;
+      visit.ms = 0;
+      await (await import('../../ui/goals/countKhatmPages')).countKhatmPages(store, pages);
+    }
+    function pause(): void {
+      if (!running) return;
+      clearTimeout(running.timer);
+      visit.ms += performance.now() - running.since;
+      running = undefined;
+    }
+    function follow(status: typeof AppState.currentState): void {
+      if (status === 'background' || status === 'inactive') pause();
+      else running ??= { since: performance.now(), timer: setTimeout(count, COUNTS_AFTER_MS - visit.ms) };
+    }
+
+    follow(AppState.currentState);
+    const subscription = AppState.addEventListener('change', follow);
+    return () => {
+      subscription.remove();
+      pause();
+    };
+  }, [pages, focused, store]);
+}

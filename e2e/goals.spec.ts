@@ -1,0 +1,91 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function startGoal(page: Page, kind: string, target: string, start?: string) {
+  await page.goto('/ciljevi');
+  await page.getByTestId(`goal-new-${kind}`).tap();
+  await page.getByTestId('goal-target').fill(target);
+  if (start) await page.getByTestId('goal-start').fill(start);
+  await page.getByTestId('goal-save').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+const storedPages = (page: Page) => page.evaluate(() => JSON.parse(localStorage.goals).data.khatm.pages);
+
+test('Acceptance 5: Khatm goal', async ({ page, context }) => {
+  await startGoal(page, 'khatm', '5');
+  await expect(page.getByTestId('goal-today')).toHaveText('0/5');
+  await button(page, 'Nastavi hatmu').tap();
+  for (let number = 1; number <= 5; number++) {
+    if (number > 1) await page.keyboard.press('ArrowLeft');
+    await expect(page.getByTestId('reader-page')).toHaveText(String(number));
+    await expect.poll(() => storedPages(page)).toContain(number);
+  }
+  await page.close();
+
+  const restarted = await context.newPage();
+  await restarted.goto('/ciljevi');
+  await expect(restarted.getByTestId('goal-today')).toHaveText('5/5');
+  await expect(restarted.getByTestId('goal-streak')).toHaveText('1');
+  await expect(restarted.getByText('Današnji cilj je ispunjen')).toBeVisible();
+  expect(
+    (await new AxeBuilder({ page: restarted }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
+  ).toEqual([]);
+  await button(restarted, 'Nastavi hatmu').tap();
+  await expect(restarted.getByTestId('reader-page')).toHaveText('5');
+});
+
+test('a spread of the mushaf counts both pages, and El-Ihlas on its own completes nothing', async ({
+  page,
+}) => {
+  await startGoal(page, 'khatm', '5');
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/kuran/112/1?prikaz=mushaf');
+  await expect.poll(() => storedPages(page)).toEqual([603, 604]);
+  await page.goto('/ciljevi');
+  await expect(page.getByTestId('goal-today')).toHaveText('2/5');
+  await expect(page.getByTestId('goal-place')).toContainText('Stranica 1 od 604');
+});
+
+test('Acceptance 6: Memorize session', async ({ page }) => {
+  await startGoal(page, 'hifz', '3');
+  await expect(page.getByTestId('hifz-place')).toHaveText('Na redu: El-Fatiha, 1–3');
+  await button(page, 'Uči napamet').tap();
+
+  await page.getByTestId('memorize-repeats').press('Home');
+  for (const step of ['Slušaj', 'Poveži']) {
+    await expect(page.getByRole('tab', { name: step, selected: true })).toBeVisible();
+    await button(page, 'Pusti').tap();
+    await expect(button(page, 'Zaustavi')).toBeVisible();
+    await expect(button(page, 'Pusti')).toBeVisible({ timeout: 60_000 });
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await button(page, 'Dalje').tap();
+  }
+
+  await page.reload();
+  const verse = page.getByTestId('memorize-1-2');
+  await expect(verse).toHaveCSS('filter', /blur/);
+  await expect(verse).toHaveAttribute('aria-hidden', 'true');
+  await button(page, 'Otkrij ajet: El-Fatiha, 2').tap();
+  await expect(verse).toHaveCSS('filter', 'none');
+  await button(page, 'Dalje').tap();
+  await button(page, 'Označi kao naučeno').tap();
+
+  await expect(page.getByTestId('hifz-place')).toHaveText('Na redu: El-Fatiha, 4–6');
+  await expect(page.getByTestId('hifz-today')).toHaveText('3/3');
+  await expect(page.getByTestId('hifz-streak')).toHaveText('1');
+});
+
+test('the review of El-Bekare draws only its beginning, and scrolls to its end', async ({ page }) => {
+  await startGoal(page, 'hifz', '3', 'bekare');
+  await button(page, 'Uči napamet').tap();
+  await button(page, 'Pregled sure El-Bekare').tap();
+  await expect(page.getByTestId('review-2-1')).toContainText('Elif');
+  await expect(page.getByTestId('review-2-100')).toHaveCount(0);
+  await expect(async () => {
+    await page.getByTestId('review-list').evaluate((list) => void (list.scrollTop = list.scrollHeight));
+    await expect(page.getByTestId('review-2-286')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+});

@@ -1,0 +1,87 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../app/testing/renderApp';
+import { countPages, planKhatm } from '../../state/goals';
+import { selectReminders, setReminder } from '../../state/reminders';
+import { openStore } from '../../state/testing/openStore';
+import { press, type } from '../../ui/verse/testing/user';
+
+async function openKhatm(place, pages) {
+  const app = await renderApp('/ciljevi');
+  await act(async () => {
+    app.store.dispatch(planKhatm({ target: 5, place }));
+    for (const page of pages) app.store.dispatch(countPages([page]));
+  });
+  await screen.findByTestId('goal-today');
+  return app;
+}
+
+test.each([
+  ['hatmu', 'Stranica dnevno', '61', /1 do 60/],
+  ['hatmu', 'Početna stranica', '605', /1 do 604/],
+  ['hifz', 'Ajeta dnevno', '51', /1 do 50/],
+  ['hifz', 'Početna sura i ajet', 'fatiha 8', /1 do 7/],
+])('%s: "%s" refuses %s with its limits', async (goal, label, typed, limits) => {
+  const { storage } = await renderApp('/ciljevi');
+  await press(`Započni ${goal}`);
+  await type(label, typed);
+  await press('Sačuvaj');
+  expect(screen.getByRole('alert')).toHaveTextContent(limits);
+  expect(storage.data.has('goals')).toBe(false);
+});
+
+test('a skipped page is named, and survives a change of the target', async () => {
+  await openKhatm(1, [1, 3, 4]);
+  await press('Izmijeni cilj');
+  await type('Stranica dnevno', ' 3 ');
+  await press('Sačuvaj');
+  expect(screen.getByTestId('goal-today')).toHaveTextContent('3/3');
+  expect(screen.getByText(/^Stranica 2 nije bila otvorena/)).toBeOnTheScreen();
+  await press('Označi kao pročitano');
+  expect(screen.getByTestId('goal-place')).toHaveTextContent(/^Stranica 4 /);
+});
+
+test('the place can be corrected', async () => {
+  await openKhatm(1, [1]);
+  await press('Izmijeni cilj');
+  await type('Stranica od koje nastavljaš', '50');
+  await press('Sačuvaj');
+  expect(screen.getByTestId('goal-place')).toHaveTextContent(/^Stranica 50 /);
+});
+
+test('a completed khatm offers a restart, which keeps the day and the streak', async () => {
+  await openKhatm(600, [600, 601, 602, 603, 604]);
+  await press('Započni novu hatmu');
+  expect(screen.getByTestId('goal-place')).toHaveTextContent(/^Stranica 1 /);
+  expect(screen.getByTestId('goal-streak')).toHaveTextContent('1');
+});
+
+test('deleting asks first, then removes the logs and switches the reminder off', async () => {
+  const { store, storage } = await openKhatm(1, [1]);
+  const logs = () => [...storage.data.keys()].filter((key) => key.startsWith('goalLogs/'));
+  await act(async () => store.dispatch(setReminder('khatm', { enabled: true })));
+  await press('Izmijeni cilj');
+  await press('Obriši hatmu');
+  expect(logs()).toHaveLength(1);
+  await fireEvent.press(screen.getByTestId('dialog-confirm'));
+  await waitFor(() => expect(logs()).toEqual([]));
+  expect(selectReminders(store.getState()).khatm.enabled).toBe(false);
+});
+
+test('after ten years the screen shows the whole streak and reads no log', async () => {
+  jest.useFakeTimers({ now: new Date(2017, 0, 1, 12) });
+  const { store, storage } = await openStore();
+  store.dispatch(planKhatm({ target: 1, place: 1 }));
+  for (let day = 1; day <= 3652; day++) {
+    jest.setSystemTime(new Date(2017, 0, day, 12));
+    store.dispatch(countPages([1]));
+  }
+  await jest.advanceTimersByTimeAsync(100);
+  expect([...storage.data.keys()].filter((key) => key.startsWith('goalLogs/'))).toHaveLength(120);
+
+  const touched = [];
+  storage.before = (operation, key) => touched.push(key ?? operation);
+  await renderApp('/ciljevi', storage);
+  expect(await screen.findByTestId('goal-streak')).toHaveTextContent('3652');
+  expect(touched.filter((key) => /^goal|getAllKeys/.test(key))).toEqual(['goals']);
+  jest.useRealTimers();
+});

@@ -1,0 +1,84 @@
+// The four steps over one portion. The step is saved with the goal, so the session resumes at it.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { portionOf, REPEATS, STEPS, type Hifz, type Step } from '../../domain/goals/hifz';
+import { markLearned, sessionChanged } from '../../state/goals';
+import { useAppDispatch } from '../../state/hooks';
+import { Button } from '../../ui/Button';
+import { FolderTabs } from '../../ui/FolderTabs';
+import { rangeLabel } from '../../ui/goals/labels';
+import { KeepAwake } from '../../ui/KeepAwake';
+import { Notice } from '../../ui/Notice';
+import { contentStyles, Screen } from '../../ui/Screen';
+import { Setting } from '../../ui/Setting';
+import { Slider } from '../../ui/Slider';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+import { Portion } from './Portion';
+import { useDrill } from './useDrill';
+
+export function Session({ hifz, onLearned }: { hifz: Hifz; onLearned(): void }): ReactElement {
+  const { t } = useTranslation('goals');
+  const dispatch = useAppDispatch();
+  const { step, repeats } = hifz;
+  const range = portionOf(hifz);
+  const times = step === 'listen' ? repeats : 1;
+  const drill = useDrill({ range, repeat: step === 'listen' ? 'verse' : 'chain', times }, step);
+  const next = STEPS[STEPS.indexOf(step) + 1];
+
+  const goTo = (chosen: Step): void => void dispatch(sessionChanged({ step: chosen }));
+  function mark(): void {
+    dispatch(markLearned());
+    showToast(t('session.marked', { range: rangeLabel(range) }));
+    onLearned();
+  }
+
+  const tabs = STEPS.map((value) => ({ value, label: t(`session.steps.${value}`) }));
+  return (
+    <Screen list title={rangeLabel(range)} folders={<FolderTabs tabs={tabs} value={step} onChange={goTo} />}>
+      <KeepAwake />
+      <Portion key={step} range={range} veiled={step === 'recall'} times={times}>
+        <Text centered>{t(`session.guides.${step}`)}</Text>
+        {step === 'listen' && (
+          <Setting icon="repeat" label={t('session.repeats')} value={String(repeats)}>
+            <Slider
+              {...REPEATS}
+              label={t('session.repeats')}
+              value={repeats}
+              onChange={(value) => dispatch(sessionChanged({ repeats: value }))}
+              testID="memorize-repeats"
+            />
+          </Setting>
+        )}
+      </Portion>
+      <View style={[contentStyles.column, styles.footer]}>
+        {drill.silence && (
+          <Notice icon="volume-mute-outline" message={t(`session.silence.${drill.silence}`)} />
+        )}
+        <View style={styles.buttons}>
+          {(step === 'listen' || step === 'link') && (
+            <Button
+              icon={drill.playing ? 'stop' : 'play'}
+              label={t(drill.playing ? 'session.stop' : 'session.play')}
+              onPress={drill.playing ? drill.stop : drill.play}
+              style={styles.button}
+            />
+          )}
+          <Button
+            primary
+            label={t(next ? 'session.next' : 'session.mark')}
+            onPress={next ? () => goTo(next) : mark}
+            style={styles.button}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: 8, paddingVertical: 10 },
+  buttons: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1 },
+});
