@@ -18,6 +18,10 @@
       #root {
         display: flex;
       }
+      /* A screen under another one costs no style or layout work. */
+      [aria-hidden='true'][style*='visibility: hidden'] {
+        content-visibility: hidden;
+      }
       input[type='range'] {
         appearance: none;
         background: transparent;

@@ -11,6 +11,7 @@ import type { AppStore } from '../state/types';
 import { ThemeProvider } from '../ui/theme/theme';
 import { ToastHost } from '../ui/toast';
 import { useLoaded } from '../ui/useLoaded';
+import { CrashGuard } from './CrashGuard';
 import { Navigation } from './Navigation';
 import { prepare } from './prepare';
 import { StorageNotice } from './StorageNotice';
@@ -28,7 +29,9 @@ export function App({ store, initialState }: Props): ReactElement | null {
         <ThemeProvider>
           <SafeAreaProvider style={styles.root}>
             <StatusBar style="light" />
-            <Navigation initialState={initialState} />
+            <CrashGuard>
+              <Navigation initialState={initialState} />
+            </CrashGuard>
             <StorageNotice />
             <ToastHost />
           </SafeAreaProvider>

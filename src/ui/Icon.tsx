@@ -1,7 +1,7 @@
 // A decorative Ionicons glyph. The font loads at start, so this is one text node with no state of its own.
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 import { themedStyles } from './theme/theme';
 
 export type IconName = keyof typeof glyphs;
@@ -10,15 +10,21 @@ interface Props {
   name: IconName;
   size?: number;
   color?: string;
+  style?: TextStyle;
 }
 
-export function Icon({ name, size, color }: Props): ReactElement {
+export function Icon({ name, size, color, style }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, size !== undefined && { fontSize: size }, color !== undefined && { color }]}
+      style={[
+        styles.glyph,
+        size !== undefined && { fontSize: size },
+        color !== undefined && { color },
+        style,
+      ]}
     >
       {String.fromCodePoint(glyphs[name])}
     </Text>

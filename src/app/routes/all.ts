@@ -1,7 +1,7 @@
 // Every screen with its link.
-import { MoreScreen } from '../../screens/more/MoreScreen';
 import { ReaderScreen } from '../../screens/reader/ReaderScreen';
 import { NotFound } from '../../ui/NotFound';
+import { onDemand } from '../../ui/onDemand';
 import { dhikrRoutes } from './dhikr';
 import { goalsRoutes } from './goals';
 import { listenRoutes } from './listen';
@@ -12,7 +12,10 @@ import { savedRoutes } from './saved';
 import { searchRoutes } from './search';
 
 export const routes: Routes = {
-  More: { path: 'vise', component: MoreScreen },
+  More: {
+    path: 'vise',
+    component: onDemand(async () => (await import('../../screens/more/MoreScreen')).MoreScreen),
+  },
   Reader: { path: 'kuran/:scope/:number', component: ReaderScreen },
   ...searchRoutes,
   ...savedRoutes,

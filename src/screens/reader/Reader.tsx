@@ -8,12 +8,12 @@ import { MiniPlayer } from '../../ui/listen/MiniPlayer';
 import { onDemand } from '../../ui/onDemand';
 import { themedStyles } from '../../ui/theme/theme';
 import { FOOTER_HEIGHT, HEADER_HEIGHT } from './layout';
+import { MushafView } from './mushaf/deferredView';
 import type { FooterActions } from './ReaderFooter';
 import { ReaderHeader } from './ReaderHeader';
 import { TextView } from './text/TextView';
 import { useSession, useSessionState } from './useSession';
 
-const MushafView = onDemand(async () => (await import('./mushaf/MushafView')).MushafView);
 const VerseMenu = onDemand(async () => (await import('../../ui/verse/VerseMenu')).VerseMenu);
 const SettingsDialog = onDemand(async () => (await import('./ReadingSettingsDialog')).ReadingSettingsDialog);
 

@@ -1,5 +1,5 @@
 // The Reader's foot: the other view, page buttons around the slider, and the reading settings.
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FIRST_PAGE, LAST_PAGE, pageRange, toPage, type Page } from '../../domain/quran/pages';
@@ -66,6 +66,8 @@ export const ReaderFooter = memo(function ReaderFooter({
   const session = useSession();
   const atStart = useSessionState(({ page }) => page <= pagesPerLeaf);
   const atEnd = useSessionState(({ page }) => page > LAST_PAGE - pagesPerLeaf);
+  // The page is painted first.
+  if (!useDeferredValue(true, false)) return <View style={styles.footer} />;
   const other = view === 'text' ? 'mushaf' : 'text';
   return (
     <View style={styles.footer}>

@@ -45,18 +45,19 @@ function Visit({ params, entry }: { params: ReaderParams; entry: Entry }): React
   }, [store]);
 
   const remembered = useAppSelector((state) => selectReadingSettings(state).view);
+  const linked = readView(params);
   const onView = useCallback(
     (view: ReadingSettings['view']) => {
       store.dispatch(readingSettingsChanged({ view }));
-      navigation.setParams({ prikaz: undefined });
+      if (linked) navigation.setParams({ prikaz: undefined });
     },
-    [store, navigation],
+    [store, navigation, linked],
   );
 
   return (
     <SessionContext value={session}>
       <KeepAwake />
-      <Reader view={readView(params) ?? remembered} onView={onView} />
+      <Reader view={linked ?? remembered} onView={onView} />
     </SessionContext>
   );
 }

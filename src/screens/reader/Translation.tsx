@@ -1,6 +1,6 @@
 // A verse's Bosnian text on paper, with the sajda's label where there is one.
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 import { sajdaOf, verseKey, type VerseId } from '../../domain/quran/verses';
 import { i18n } from '../../locale/i18n';
 import { themedStyles } from '../../ui/theme/theme';
@@ -11,11 +11,12 @@ interface Props {
   size: number;
   /** Context for the verse that follows it. */
   dimmed?: boolean;
+  style?: TextProps['style'];
 }
 
 export const TRANSLATION_LINE_HEIGHT = 1.5;
 
-export function Translation({ verse, text, size, dimmed }: Props): ReactElement {
+export function Translation({ verse, text, size, dimmed, style }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Text
@@ -23,6 +24,7 @@ export function Translation({ verse, text, size, dimmed }: Props): ReactElement 
       style={[
         dimmed ? styles.dimmed : styles.text,
         { fontSize: size, lineHeight: size * TRANSLATION_LINE_HEIGHT },
+        style,
       ]}
     >
       {text}

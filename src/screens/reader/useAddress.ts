@@ -1,10 +1,14 @@
 // Keeps the session and the Reader's link in step, so that a reload stays put and a new link is followed.
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { showAddress } from '../../device/address';
 import { pageParams } from '../../ui/quran/readerLink';
 import type { ReaderParams } from '../../ui/routes';
 import type { Entry } from './entry';
 import type { Session } from './session';
+
+/** New parameters re-render every navigator, so they wait for a pause in the turning. */
+const PARAMS_DELAY_MS = 1000;
 
 const addressOf = ({ scope, number, nacin }: ReaderParams): string => `${scope}/${number}/${nacin ?? ''}`;
 
@@ -25,18 +29,17 @@ export function useAddress(session: Session, params: ReaderParams, entry: Entry)
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const publish = (): void => {
+    const stop = session.subscribe(() => {
       const { placeId, page, mode } = session.getState();
       const next = { nacin: undefined, ...pageParams(page, mode) };
       if (!placeId || addressOf(next) === latest.current) return;
       latest.current = addressOf(next);
-      echoes.current.push(latest.current);
-      navigation.setParams(next);
-    };
-    // The navigators render in a task of their own, after the page has turned.
-    const stop = session.subscribe(() => {
+      if (navigation.isFocused()) showAddress(`/kuran/${next.scope}/${next.number}`, { nacin: next.nacin });
       clearTimeout(timer);
-      timer = setTimeout(publish);
+      timer = setTimeout(() => {
+        echoes.current.push(addressOf(next));
+        navigation.setParams(next);
+      }, PARAMS_DELAY_MS);
     });
     return () => {
       clearTimeout(timer);

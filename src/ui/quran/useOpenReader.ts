@@ -1,12 +1,15 @@
 // The ways into the Reader. Each has its own effect on the saved places.
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, type NavigationAction } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
+import { textParts } from '../../device/quranText';
 import { pageOf, pageRange, type Page } from '../../domain/quran/pages';
+import { partOfPage } from '../../domain/quran/textParts';
 import type { VerseId } from '../../domain/quran/verses';
 import { useAppStore } from '../../state/hooks';
 import { placeOpened, selectMode, type Mode } from '../../state/places';
 import { reciteFrom } from '../../state/recitation';
+import type { AppStore } from '../../state/types';
 import type { ReaderParams } from '../routes';
 import { pageParams, verseParams } from './readerLink';
 
@@ -19,22 +22,33 @@ interface OpenReader {
   lookUp(verse: VerseId): void;
 }
 
+function createOpener(navigation: { dispatch(action: NavigationAction): void }, store: AppStore): OpenReader {
+  let opening = false;
+  const push = (params: ReaderParams, page: Page): void => {
+    if (opening) return;
+    opening = true;
+    // With its text at hand the Reader is drawn once. If the text fails to load, the Reader says so.
+    void Promise.allSettled([textParts.load(partOfPage(page))]).then(() => {
+      opening = false;
+      navigation.dispatch(StackActions.push('Reader', params));
+    });
+  };
+  const openAt: OpenReader['openAt'] = (verse, mode = selectMode(store.getState())) => {
+    store.dispatch(placeOpened({ mode, id: nanoid(), page: pageOf(verse), verse }));
+    if (mode === 'listen') store.dispatch(reciteFrom(verse));
+    push(pageParams(pageOf(verse), mode), pageOf(verse));
+  };
+  return {
+    openAt,
+    openPage: (page, mode = selectMode(store.getState())) =>
+      mode === 'listen' ? openAt(pageRange(page).first, mode) : push(pageParams(page, mode), page),
+    lookUp: (verse) => push(verseParams(verse), pageOf(verse)),
+  };
+}
+
 /** Without a `mode`, the index's Reading/Listening toggle decides. */
 export function useOpenReader(): OpenReader {
   const navigation = useNavigation();
   const store = useAppStore();
-  return useMemo(() => {
-    const push = (params: ReaderParams): void => navigation.dispatch(StackActions.push('Reader', params));
-    const openAt: OpenReader['openAt'] = (verse, mode = selectMode(store.getState())) => {
-      store.dispatch(placeOpened({ mode, id: nanoid(), page: pageOf(verse), verse }));
-      if (mode === 'listen') store.dispatch(reciteFrom(verse));
-      push(pageParams(pageOf(verse), mode));
-    };
-    return {
-      openAt,
-      openPage: (page, mode = selectMode(store.getState())) =>
-        mode === 'listen' ? openAt(pageRange(page).first, mode) : push(pageParams(page, mode)),
-      lookUp: (verse) => push(verseParams(verse)),
-    };
-  }, [navigation, store]);
+  return useMemo(() => createOpener(navigation, store), [navigation, store]);
 }

@@ -30,6 +30,7 @@ import { estimateHeight } from './estimate';
 import { grown, screenfulFrom } from './growth';
 import { PageEnd } from './PageEnd';
 import { OPENING_HEIGHT, SurahOpening } from './SurahOpening';
+import { useRested } from './useRested';
 import { VerseBlock } from './VerseBlock';
 
 interface Props {
@@ -41,8 +42,6 @@ interface Props {
   height: number;
 }
 
-/** Someone who flicks on sooner than this never needs the rest of the page. */
-const REST_MS = 220;
 /** With no more than this of a verse left in view, its bar, the next verse is the one on top. */
 const BAR_ONLY = 64;
 
@@ -63,18 +62,16 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
     const next = grown(drawn, whole, height / 2, heightOf);
     if (next) startTransition(() => setDrawn(next));
   });
-  const rested = useRef(false);
+  const sought = useSessionState((state) =>
+    state.sought && pageOf(state.sought.verse) === page ? state.sought : undefined,
+  );
+  const [scrolled, setScrolled] = useState(false);
+  const rested = useRested(current, scrolled || sought !== undefined);
   useEffect(() => {
-    if (!current) return;
-    const timer = setTimeout(
-      () => {
-        rested.current = true;
-        grow();
-      },
-      rested.current ? 0 : REST_MS,
-    );
+    if (!current || !rested) return;
+    const timer = setTimeout(() => grow());
     return () => clearTimeout(timer);
-  }, [current, drawn]);
+  }, [current, rested, drawn]);
 
   const firstDrawn = useRef(drawn.first);
   useLayoutEffect(() => {
@@ -84,9 +81,6 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
   }, [drawn.first]);
 
   // A sought verse may not be drawn yet; then the scroll waits for the page to grow.
-  const sought = useSessionState((state) =>
-    state.sought && pageOf(state.sought.verse) === page ? state.sought : undefined,
-  );
   const found = useRef(sought);
   useEffect(() => {
     const node = sought && sought !== found.current && nodes.current.get(sought.verse);
@@ -97,6 +91,7 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
     if (layoutMeasurement.height === 0) return;
+    setScrolled(true);
     const top = versesIn(drawn).find((verse) => {
       const node = nodes.current.get(verse);
       return node && node.offsetTop + node.offsetHeight - BAR_ONLY > contentOffset.y;
@@ -124,7 +119,13 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
           {opensSurah(verse) && (
             <SurahOpening surah={surahOf(verse)} settings={settings} atTop={verse === whole.first} />
           )}
-          <VerseBlock verse={verse} {...verseInPart(part, verse)} settings={settings} beside={beside} />
+          <VerseBlock
+            verse={verse}
+            {...verseInPart(part, verse)}
+            settings={settings}
+            beside={beside}
+            live={rested}
+          />
           {verse === whole.last && <PageEnd page={page} />}
         </View>
       ))}

@@ -16,6 +16,8 @@ interface Props {
   bosnian: string;
   settings: ReadingSettings;
   beside: boolean;
+  /** Whether the bar's buttons work yet. */
+  live: boolean;
 }
 
 export const VerseBlock = memo(function VerseBlock({
@@ -24,6 +26,7 @@ export const VerseBlock = memo(function VerseBlock({
   bosnian,
   settings,
   beside,
+  live,
 }: Props): ReactElement {
   const styles = useStyles();
   const { ink } = usePalette();
@@ -42,9 +45,12 @@ export const VerseBlock = memo(function VerseBlock({
     />
   );
   const translation = settings.shown !== 'arabic' && (
-    <View style={[styles.translation, beside && [styles.column, { paddingTop: settings.arabicSize / 2 }]]}>
-      <Translation verse={verse} text={bosnian} size={settings.translationSize} />
-    </View>
+    <Translation
+      verse={verse}
+      text={bosnian}
+      size={settings.translationSize}
+      style={[styles.translation, beside && [styles.column, { paddingTop: settings.arabicSize / 2 }]]}
+    />
   );
 
   return (
@@ -62,7 +68,7 @@ export const VerseBlock = memo(function VerseBlock({
         {translation}
       </Pressable>
       <SajdaLabel verse={verse} />
-      <VerseActions verse={verse} />
+      <VerseActions verse={verse} live={live} />
     </View>
   );
 });
