@@ -1,7 +1,7 @@
 // The counter's large button. It alone redraws on a tap.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { signalTarget } from '../../device/haptics';
 import { counts, countTap, type CountedDhikr } from '../../state/counter';
 import { useAppDispatch, useRecord } from '../../state/hooks';
@@ -17,6 +17,8 @@ export function TapArea({ dhikr: { id, target } }: { dhikr: CountedDhikr }): Rea
   const record = useRecord(counts, id);
   const count = record?.count ?? 0;
   const reached = count >= target;
+  // In landscape, large digits would leave no room for the dhikr's name.
+  const roomy = useWindowDimensions().height > 480 && count + target < 1000;
 
   const signalEachRound = (counted: number): void => {
     if (counted % target === 0) void signalTarget();
@@ -39,7 +41,7 @@ export function TapArea({ dhikr: { id, target } }: { dhikr: CountedDhikr }): Rea
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
-            style={count + target < 1000 && styles.large}
+            style={roomy && styles.large}
           >
             {`${count}/${target}`}
           </Text>
