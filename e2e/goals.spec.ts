@@ -42,6 +42,8 @@ test('a spread of the mushaf counts both pages, and El-Ihlas on its own complete
 }) => {
   await startGoal(page, 'khatm', '5');
   await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/postavke');
+  await page.getByRole('switch', { name: 'Prijevod' }).tap();
   await page.goto('/kuran/112/1?prikaz=mushaf');
   await expect.poll(() => storedPages(page)).toEqual([603, 604]);
   await page.goto('/ciljevi');
@@ -88,4 +90,14 @@ test('the review of El-Bekare draws only its beginning, and scrolls to its end',
     await page.getByTestId('review-list').evaluate((list) => void (list.scrollTop = list.scrollHeight));
     await expect(page.getByTestId('review-2-286')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50] });
+});
+
+test('on a small phone the session keeps the sounding verse in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startGoal(page, 'hifz', '4', '2:2');
+  await button(page, 'Uči napamet').tap();
+  await page.getByRole('tab', { name: 'Poveži' }).tap();
+  await expect(page.getByTestId('memorize-2-5')).not.toBeInViewport();
+  await button(page, 'Pusti').tap();
+  await expect(page.getByTestId('memorize-2-5')).toBeInViewport({ ratio: 0.5, timeout: 60_000 });
 });

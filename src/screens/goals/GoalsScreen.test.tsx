@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../app/testing/renderApp';
+import { memoryStorage } from '../../device/testing/memoryStorage';
 import { countPages, planKhatm } from '../../state/goals';
 import { selectReminders, setReminder } from '../../state/reminders';
-import { openStore } from '../../state/testing/openStore';
+import { khatmHistory } from '../../state/testing/khatmHistory';
 import { press, type } from '../../ui/verse/testing/user';
 
 async function openKhatm(place, pages) {
@@ -68,20 +69,10 @@ test('deleting asks first, then removes the logs and switches the reminder off',
 });
 
 test('after ten years the screen shows the whole streak and reads no log', async () => {
-  jest.useFakeTimers({ now: new Date(2017, 0, 1, 12) });
-  const { store, storage } = await openStore();
-  store.dispatch(planKhatm({ target: 1, place: 1 }));
-  for (let day = 1; day <= 3652; day++) {
-    jest.setSystemTime(new Date(2017, 0, day, 12));
-    store.dispatch(countPages([1]));
-  }
-  await jest.advanceTimersByTimeAsync(100);
-  expect([...storage.data.keys()].filter((key) => key.startsWith('goalLogs/'))).toHaveLength(120);
-
+  const storage = memoryStorage(khatmHistory(3652));
   const touched = [];
   storage.before = (operation, key) => touched.push(key ?? operation);
   await renderApp('/ciljevi', storage);
   expect(await screen.findByTestId('goal-streak')).toHaveTextContent('3652');
   expect(touched.filter((key) => /^goal|getAllKeys/.test(key))).toEqual(['goals']);
-  jest.useRealTimers();
 });

@@ -51,28 +51,27 @@ export function Session({ hifz, onLearned }: { hifz: Hifz; onLearned(): void }):
             />
           </Setting>
         )}
+        {/* Away from where "Dalje" was, so that a double tap on that marks nothing. */}
+        {!next && <Button primary icon="checkmark" label={t('session.mark')} onPress={mark} />}
       </Portion>
-      <View style={[contentStyles.column, styles.footer]}>
-        {drill.silence && (
-          <Notice icon="volume-mute-outline" message={t(`session.silence.${drill.silence}`)} />
-        )}
-        <View style={styles.buttons}>
-          {(step === 'listen' || step === 'link') && (
-            <Button
-              icon={drill.playing ? 'stop' : 'play'}
-              label={t(drill.playing ? 'session.stop' : 'session.play')}
-              onPress={drill.playing ? drill.stop : drill.play}
-              style={styles.button}
-            />
+      {next && (
+        <View style={[contentStyles.column, styles.footer]}>
+          {drill.silence && (
+            <Notice icon="volume-mute-outline" message={t(`session.silence.${drill.silence}`)} />
           )}
-          <Button
-            primary
-            label={t(next ? 'session.next' : 'session.mark')}
-            onPress={next ? () => goTo(next) : mark}
-            style={styles.button}
-          />
+          <View style={styles.buttons}>
+            {step !== 'recall' && (
+              <Button
+                icon={drill.playing ? 'stop' : 'play'}
+                label={t(drill.playing ? 'session.stop' : 'session.play')}
+                onPress={drill.playing ? drill.stop : drill.play}
+                style={styles.button}
+              />
+            )}
+            <Button primary label={t('session.next')} onPress={() => goTo(next)} style={styles.button} />
+          </View>
         </View>
-      </View>
+      )}
     </Screen>
   );
 }

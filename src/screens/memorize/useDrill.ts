@@ -35,5 +35,10 @@ export function useDrill(drill: Drill, step: Step): Controls {
   useEffect(() => stop, [stop, focused, step, drill.times]);
 
   const quiet = status === 'playing' || status === 'finished' || status === 'stopped';
-  return { playing: status === 'playing', silence: quiet ? undefined : status, play, stop };
+  return {
+    playing: status === 'playing',
+    silence: quiet ? undefined : status,
+    play: () => void play(),
+    stop,
+  };
 }
