@@ -47,5 +47,13 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.line,
     backgroundColor: palette.well,
   },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH, color: palette.text, fontSize: 16, outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    color: palette.text,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));
