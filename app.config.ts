@@ -83,6 +83,8 @@ const config: ExpoConfig = {
     permissions: android(['SCHEDULE_EXACT_ALARM']),
     blockedPermissions: UNUSED_PERMISSIONS,
   },
+  // Otherwise the browser downloads, at start, every module that two on-demand screens share.
+  experiments: { chunking: { mode: 'granular' } },
   web: { output: 'single', lang: 'bs', favicon: branding('favicon') },
   plugins: [
     ['expo-splash-screen', { image: branding('splash'), imageWidth: 180, backgroundColor: ACCENT }],

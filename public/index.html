@@ -22,6 +22,11 @@
       [aria-hidden='true'][style*='visibility: hidden'] {
         content-visibility: hidden;
       }
+      /* Nor do the index's rows that are out of sight. */
+      button[data-testid^='surah-'] {
+        content-visibility: auto;
+        contain-intrinsic-size: auto 57px;
+      }
       input[type='range'] {
         appearance: none;
         background: transparent;

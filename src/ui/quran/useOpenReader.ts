@@ -7,7 +7,7 @@ import { pageOf, pageRange, type Page } from '../../domain/quran/pages';
 import { partOfPage } from '../../domain/quran/textParts';
 import type { VerseId } from '../../domain/quran/verses';
 import { useAppStore } from '../../state/hooks';
-import { placeOpened, selectMode, type Mode } from '../../state/places';
+import { placeOpened, selectMode, selectOpeningVerse, type Mode } from '../../state/places';
 import { reciteFrom } from '../../state/recitation';
 import type { AppStore } from '../../state/types';
 import type { ReaderParams } from '../routes';
@@ -34,9 +34,13 @@ function createOpener(navigation: { dispatch(action: NavigationAction): void }, 
     });
   };
   const openAt: OpenReader['openAt'] = (verse, mode = selectMode(store.getState())) => {
-    store.dispatch(placeOpened({ mode, id: nanoid(), page: pageOf(verse), verse }));
+    const page = pageOf(verse);
+    // The Reader saves the place that its link gives, so only another verse of the page needs saving here.
+    if (mode === 'listen' || verse !== selectOpeningVerse(store.getState(), mode, page)) {
+      store.dispatch(placeOpened({ mode, id: nanoid(), page, verse }));
+    }
     if (mode === 'listen') store.dispatch(reciteFrom(verse));
-    push(pageParams(pageOf(verse), mode), pageOf(verse));
+    push(pageParams(page, mode), page);
   };
   return {
     openAt,
