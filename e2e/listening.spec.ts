@@ -59,7 +59,7 @@ test('Acceptance 2: Separate progress', async ({ page }) => {
   await page.goto('/kuran');
   await tap(page, 'mode-listen');
   await page.getByTestId('search-input').fill('stranica 10');
-  await page.getByText('Stranica 10', { exact: true }).click();
+  await tap(page, 'search-page-10');
   await expect(shown(page, 'reader-page')).toHaveText('10');
   await expectAdvancing(page);
   // Page 10 holds 2:62 to 2:69, and the Reader follows the recitation past it.
@@ -141,10 +141,17 @@ test('a surah opens with its basmala, keeps its speed, and runs into the next', 
   await tap(page, 'audio-test-low-108');
   await tap(page, 'open-player');
   await choose(page, 'speed', '2×');
-  await expect.poll(() => heard(page)).toMatchObject({ src: expect.stringMatching(/109002/), playbackRate: 2 });
-  expect([...new Set(requested)].sort().slice(0, 6)).toEqual(
-    ['108000', '108001', '108002', '108003', '109000', '109001'],
-  );
+  await expect
+    .poll(() => heard(page))
+    .toMatchObject({ src: expect.stringMatching(/109002/), playbackRate: 2 });
+  expect([...new Set(requested)].sort().slice(0, 6)).toEqual([
+    '108000',
+    '108001',
+    '108002',
+    '108003',
+    '109000',
+    '109001',
+  ]);
   await expect(page.getByTestId('player-title')).toContainText('Kafirun');
 });
 
@@ -163,7 +170,10 @@ test('a series plays in the order of the queue and counts its completed episodes
 });
 
 for (const fault of [{ status: 503 }, { drop: true }]) {
-  test(`a download fails under ${JSON.stringify(fault)}, leaves no file, and can be retried`, async ({ page, host }) => {
+  test(`a download fails under ${JSON.stringify(fault)}, leaves no file, and can be retried`, async ({
+    page,
+    host,
+  }) => {
     await openShelf(page, 'lecture');
     await host.set({ ...fault, only: 'audio' });
     await tap(page, 'download-test-lecture');
@@ -182,18 +192,26 @@ for (const fault of [{ status: 503 }, { drop: true }]) {
     await expect.poll(() => page.evaluate(() => caches.has('audio/test-lecture'))).toBe(false);
   });
 
-  test(`a stream that fails under ${JSON.stringify(fault)} says so and keeps its position`, async ({ page, host }) => {
+  test(`a stream that fails under ${JSON.stringify(fault)} says so and keeps its position`, async ({
+    page,
+    host,
+  }) => {
     await openShelf(page, 'recitation');
     await tap(page, 'audio-test-low-2');
     await expect(shown(page, 'audio-bar')).toContainText('Ajet 2');
     await host.set({ ...fault, only: 'audio' });
     await expect(shown(page, 'player-problem')).toContainText('ne može pustiti', { timeout: 60_000 });
-    const verse = /Ajet \d+/.exec(await shown(page, 'audio-bar').innerText())![0];
+    const stopped = await shown(page, 'player-position').innerText();
+    expect(stopped).not.toBe('0:00');
 
     await host.set({});
+    await page.evaluate(() => Object.assign(window, { heard: undefined }));
     await tap(page, 'player-play');
-    await expect(shown(page, 'audio-bar')).toContainText(verse);
+    await page.waitForFunction(() => 'heard' in window && window.heard);
+    const resumed = Number(/(\d{3})\.mp3/.exec((await heard(page)).src)![1]);
     await expectAdvancing(page);
+    // The basmala and each verse of the fixture last two seconds.
+    expect(Math.abs(resumed - Number(stopped.slice(2)) / 2)).toBeLessThanOrEqual(1);
   });
 }
 

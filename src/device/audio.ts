@@ -42,12 +42,12 @@ function retire(release: () => void): void {
   retiring.add(once);
 }
 
-/** Android names its errors. The browser's player only stops, with nothing loaded. */
-function hasFailed(status: AudioPlaylistStatus, seeking: boolean): boolean {
+/** Android names its errors. The browser's player only stops: with nothing loaded, or by unloading its track. */
+function hasFailed(status: AudioPlaylistStatus, wasLoaded: boolean, seeking: boolean): boolean {
   if ('error' in status) return true;
-  if (Platform.OS !== 'web' || status.playing) return false;
-  const empty = status.duration === 0;
-  return seeking ? empty && !status.isBuffering : empty || !(status.isLoaded || status.isBuffering);
+  if (Platform.OS !== 'web' || status.playing || status.didJustFinish) return false;
+  if (status.duration === 0) return !(seeking && status.isBuffering);
+  return wasLoaded && !status.isLoaded && !status.isBuffering;
 }
 
 /** The sound waits at its start until `play`. */
@@ -61,6 +61,7 @@ export function openSound(source: SoundSource, onEvent: (event: SoundEvent) => v
   const levels = { playbackRate: 1, volume: 1 };
   let wanted = false;
   let closed = false;
+  let wasLoaded = false;
   /** Until a seek has landed, the player's positions are not the listener's. */
   let target: (Spot & { sent?: true }) | undefined;
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
@@ -96,7 +97,9 @@ export function openSound(source: SoundSource, onEvent: (event: SoundEvent) => v
 
   function onStatus(status: AudioPlaylistStatus): void {
     const spot = { index: status.currentIndex, offsetSec: status.currentTime };
-    if (wanted && hasFailed(status, target !== undefined)) return onEvent({ type: 'failed' });
+    const failed = hasFailed(status, wasLoaded, target !== undefined);
+    wasLoaded = status.isLoaded;
+    if (wanted && failed) return onEvent({ type: 'failed' });
     if (target) return void land(status);
     if (status.didJustFinish) {
       want(false);

@@ -1,7 +1,13 @@
 import { formatBytes, formatDuration } from './format';
 
 test('durations', () => {
-  expect([0, 59.9, 750, 3599, 3723].map(formatDuration)).toEqual(['0:00', '0:59', '12:30', '59:59', '1:02:03']);
+  expect([0, 59.9, 750, 3599, 3723].map(formatDuration)).toEqual([
+    '0:00',
+    '0:59',
+    '12:30',
+    '59:59',
+    '1:02:03',
+  ]);
 });
 
 test('sizes', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { currentOf, EMPTY_QUEUE, jumpedTo, keeping, startedWith, withMoved, withPick } from './queue';
 
 const series = startedWith(EMPTY_QUEUE, 'e1', ['e2', 'e3']);

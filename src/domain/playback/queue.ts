@@ -16,16 +16,21 @@ export const currentOf = ({ itemIds, index }: Queue): string | undefined => item
 const arranged = (itemIds: string[], current: string | undefined, pickedIds: string[]): Queue => ({
   itemIds,
   index: Math.max(0, itemIds.indexOf(current ?? '')),
-  pickedIds: pickedIds.filter((id) => id !== current && itemIds.includes(id)),
+  pickedIds: pickedIds.filter((id) => itemIds.includes(id)),
 });
 
 /** Starts an item, followed by the user's own picks and then by the rest of its series or Quran. */
 export function startedWith(queue: Queue, id: string, sequelIds: string[]): Queue {
   const picked = queue.itemIds.filter((other) => queue.pickedIds.includes(other));
-  return arranged([...new Set([id, ...picked, ...sequelIds])], id, picked);
+  return jumpedTo({ itemIds: [...new Set([id, ...picked, ...sequelIds])], index: 0, pickedIds: picked }, id);
 }
 
-export const jumpedTo = (queue: Queue, id: string): Queue => arranged(queue.itemIds, id, queue.pickedIds);
+export const jumpedTo = (queue: Queue, id: string): Queue =>
+  arranged(
+    queue.itemIds,
+    id,
+    queue.pickedIds.filter((other) => other !== id),
+  );
 
 /** A pick goes after the earlier picks, ahead of whatever joined the queue by itself. */
 export function withPick(queue: Queue, id: string): Queue {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { positionOf, spotAt } from './timeline';
 
 test('the saved position of a track’s start resumes in that very track', () => {

@@ -37,11 +37,19 @@ export function LibraryScreen(): ReactElement {
       folders={<FolderTabs tabs={tabs} value={shelf} onChange={setShelf} />}
     >
       <View style={[contentStyles.column, styles.search]}>
-        <SearchField
-          label={t('library.search')}
-          testID="library-search"
-          value={typed}
-          onChangeText={setTyped}
+        <View style={styles.field}>
+          <SearchField
+            label={t('library.search')}
+            testID="library-search"
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </View>
+        <IconButton
+          icon="list"
+          label={t('queue.title')}
+          testID="open-queue"
+          onPress={() => navigation.navigate('Player')}
         />
       </View>
       <WithCatalog>
@@ -51,4 +59,7 @@ export function LibraryScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingTop: 16 } });
+const styles = StyleSheet.create({
+  search: { flexDirection: 'row', gap: 4, paddingTop: 16 },
+  field: { flex: 1 },
+});

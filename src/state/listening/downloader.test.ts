@@ -27,7 +27,10 @@ test('a surah downloads as one item and plays offline after a restart, whoever t
 });
 
 test.each([
-  ['a refused file', async (url: string) => (url.includes('112003') ? Promise.reject(new Error('503')) : FILE_BYTES)],
+  [
+    'a refused file',
+    async (url: string) => (url.includes('112003') ? Promise.reject(new Error('503')) : FILE_BYTES),
+  ],
   ['a short file', async (url: string) => (url.includes('112003') ? 10 : FILE_BYTES)],
 ])('%s fails the item, leaves nothing behind, and a retry succeeds', async (_name, transfer) => {
   const { store } = await openListening();
@@ -41,7 +44,8 @@ test.each([
 test('a transfer that stands still fails, and the next one gets its turn', async () => {
   jest.useFakeTimers();
   const { store, storage } = await openListening();
-  disk.transfer = (url, transfer) => (url.includes('lecture') ? hang(url, transfer) : Promise.resolve(FILE_BYTES));
+  disk.transfer = (url, transfer) =>
+    url.includes('lecture') ? hang(url, transfer) : Promise.resolve(FILE_BYTES);
   const outcomes = ['lecture', 'e1'].map((id) => store.dispatch(download(itemOf(id))));
   await settle();
   expect(selectTransfers(store.getState())).toEqual({ lecture: 50, e1: null });

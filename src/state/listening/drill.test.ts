@@ -32,9 +32,19 @@ test('13:43 three times stops before 14:1', async () => {
 });
 
 test('a range crosses the end of a surah, verse by verse or as a chain', async () => {
-  expect(await heardIn(drill([13, 43], [14, 1], 'verse', 2))).toEqual(['013043', '013043', '014001', '014001']);
+  expect(await heardIn(drill([13, 43], [14, 1], 'verse', 2))).toEqual([
+    '013043',
+    '013043',
+    '014001',
+    '014001',
+  ]);
   sounds.length = 0;
-  expect(await heardIn(drill([13, 43], [14, 1], 'chain', 2))).toEqual(['013043', '014001', '013043', '014001']);
+  expect(await heardIn(drill([13, 43], [14, 1], 'chain', 2))).toEqual([
+    '013043',
+    '014001',
+    '013043',
+    '014001',
+  ]);
 });
 
 test('it reports its verse and round, and leaves the place and the progress alone', async () => {

@@ -219,7 +219,13 @@ describe('the sleep timer', () => {
       lastSound().reach(second);
       return [lastSound().volume, lastSound().playing];
     });
-    expect(levels).toEqual([[1, true], [1, true], [0.5, true], [0.1, true], [0, false]]);
+    expect(levels).toEqual([
+      [1, true],
+      [1, true],
+      [0.5, true],
+      [0.1, true],
+      [0, false],
+    ]);
     expect(now().status).toBe('paused');
     expect(selectProgress(store.getState(), 'lecture')?.positionSec).toBe(900);
 

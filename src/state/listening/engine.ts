@@ -53,6 +53,7 @@ const start =
     const uris = typeof item === 'string' ? undefined : await dispatch(locate(item));
     if (!isNewest()) return;
     if (typeof item === 'string' || !uris) {
+      if (follows) eject();
       return void dispatch(playerChanged({ problem: typeof item === 'string' ? item : 'offline' }));
     }
 
@@ -85,6 +86,8 @@ const goOn = (): Command => async (dispatch, getState) => {
   const next = successorOf(queue, repeat);
   if (sleep === 'itemEnd') dispatch(listeningChanged({ sleep: null }));
   if (next === undefined) return eject();
+  // If it cannot play now, it is what the play button tries next.
+  dispatch(queueChanged((current) => jumpedTo(current, next)));
   await dispatch(
     start({
       find: findItem(next),
@@ -127,19 +130,19 @@ export const pause = (): AppThunk => (_dispatch, getState) => {
 
 /** With no sound open, as after a restart, it opens the queue's item paused. */
 const seek =
-  (to: (positionSec: number) => number): Command =>
+  (to: (positionSec: number) => number, jump: boolean): Command =>
   async (dispatch, getState) => {
     const open = selectSession(getState());
-    if (open) return open.seek(spotAt(open.tracks, to(positionOf(open.tracks, open.spot()))));
+    if (open) return open.seek(spotAt(open.tracks, to(positionOf(open.tracks, open.spot()))), jump);
     const id = currentOf(selectListening(getState()).queue);
     if (id === undefined) return;
     await dispatch(start({ find: findItem(id), queued: true, paused: true }));
-    if (selectSession(getState())) await dispatch(seek(to));
+    if (selectSession(getState())) await dispatch(seek(to, jump));
   };
 
-export const seekTo = (positionSec: number): Command => seek(() => positionSec);
+export const seekTo = (positionSec: number): Command => seek(() => positionSec, true);
 
-export const seekBy = (seconds: number): Command => seek((positionSec) => positionSec + seconds);
+export const seekBy = (seconds: number): Command => seek((positionSec) => positionSec + seconds, false);
 
 /** Within a recitation a step is a verse; past its ends, and in anything else, an item of the queue. */
 export const step =

@@ -23,7 +23,8 @@ export interface Session {
   isOpen(): boolean;
   play(): void;
   pause(): void;
-  seek(spot: Spot): void;
+  /** A jump to another page starts a new Listening place. */
+  seek(spot: Spot, jump?: boolean): void;
   setSpeed(speed: number): void;
 }
 
@@ -146,11 +147,11 @@ export const openSession =
         sound.play();
         show('loading');
       },
-      seek(to) {
+      seek(to, jump) {
         spot = to;
         sound.seek(to);
         save();
-        show(selectNowPlaying(getState()).status, true);
+        show(selectNowPlaying(getState()).status, jump);
       },
     };
   };

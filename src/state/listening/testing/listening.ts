@@ -7,6 +7,7 @@ import { network } from '../../../device/testing/network';
 import type { AudioItem, Catalog } from '../../../domain/catalog/catalog';
 import { hasBasmalaHeading, surahs } from '../../../domain/quran/verses';
 import { openStore } from '../../testing/openStore';
+import '../engine';
 import { selectNowPlaying } from '../nowPlaying';
 import { player } from '../player';
 
@@ -53,7 +54,9 @@ export const catalog: Catalog = {
 export const itemOf = (id: string) => catalog.audio.find((item) => item.id === id)!;
 
 export const publish = (published: Catalog) =>
-  jest.spyOn(source, 'readLocalCatalog').mockResolvedValue({ catalog: published, version: 1, fetchedAt: null });
+  jest
+    .spyOn(source, 'readLocalCatalog')
+    .mockResolvedValue({ catalog: published, version: 1, fetchedAt: null });
 
 /** Lets the commands that an event started run to their end. */
 export async function settle() {
