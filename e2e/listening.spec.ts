@@ -67,7 +67,7 @@ test('Acceptance 2: Separate progress', async ({ page }) => {
   await tap(page, 'player-pause');
 
   await page.goto('/kuran');
-  await expect(page.getByTestId('continue-recitation')).toContainText(/El-Bekare.*11$/);
+  await expect(page.getByTestId('continue-recitation')).toContainText(/El-Bekare.*str\. 11/);
   await tap(page, 'mode-read');
   await tap(page, 'continue-reading');
   await expect(shown(page, 'reader-page')).toHaveText('50');
