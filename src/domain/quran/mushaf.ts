@@ -19,3 +19,6 @@ export interface VerseBox {
 
 /** The boxes of one part's pages (see `textParts.ts`), in reading order, by page number. */
 export type BoxesPart = Record<number, VerseBox[]>;
+
+export const verseAtPoint = (boxes: VerseBox[], x: number, y: number): VerseId | undefined =>
+  boxes.find((box) => x >= box.x && x < box.x + box.width && y >= box.y && y < box.y + box.height)?.verse;

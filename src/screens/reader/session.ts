@@ -34,6 +34,8 @@ export interface Session {
   ): void;
   /** The verse at which a page opens: where it was left, or else its first. */
   topOf(page: Page): VerseId;
+  /** Makes where the session stands the current place, unless it is a look-up. */
+  savePlace(): void;
   /** A jump, by link or slider. */
   enter(entry: Entry): void;
   /** Does nothing past either end of the mushaf. */
@@ -41,6 +43,8 @@ export interface Session {
   turnBy(leaves: number, pagesPerLeaf: number): void;
   scrolledTo(verse: VerseId): void;
   select(verse: VerseId): void;
+  /** A tap on a verse of the mushaf selects it, and a second one lets go. */
+  tap(verse: VerseId): void;
   /** A tap beside the mushaf's text lets go of the selected verse, and hides or shows the bars. */
   tapOutside(): void;
   play(verse: VerseId): void;
@@ -67,7 +71,7 @@ function positionAt(store: AppStore, entry: Entry): Position {
   return { ...entry, placeId: nanoid(), verse, sought: { verse }, selected: undefined, explained: false };
 }
 
-/** Creating it saves nothing, so it can happen in a render; `enter` with the same entry then does. */
+/** Creating it saves nothing, so it can happen in a render; `savePlace` then does. */
 export function createSession(store: AppStore, first: Entry): Session {
   let state: SessionState = {
     ...positionAt(store, first),
@@ -121,6 +125,9 @@ export function createSession(store: AppStore, first: Entry): Session {
     if (page && page !== state.page) moveTo(topOf(page));
   }
 
+  const select = (verse: VerseId): void =>
+    moveTo(verse, { selected: verse, explained: true, sought: { verse } });
+
   function recited(verse: VerseId): void {
     if (awaitingRecitation && state.mode === 'read') {
       const position = positionAt(store, { page: pageOf(verse), mode: 'listen' });
@@ -139,6 +146,10 @@ export function createSession(store: AppStore, first: Entry): Session {
     },
     set,
     topOf,
+    savePlace() {
+      const { mode, placeId: id, page } = state;
+      if (id) store.dispatch(placeOpened({ mode, id, page }));
+    },
     enter(entry) {
       const position = positionAt(store, entry);
       enteredMode = position.mode;
@@ -150,7 +161,9 @@ export function createSession(store: AppStore, first: Entry): Session {
     scrolledTo(verse) {
       if (pageOf(verse) === state.page && verse !== state.verse) moveTo(verse);
     },
-    select: (verse) => moveTo(verse, { selected: verse, explained: true, sought: { verse } }),
+    select,
+    tap: (verse) =>
+      state.selected === verse && state.explained ? set({ selected: undefined }) : select(verse),
     tapOutside: () => set({ selected: undefined, barsHidden: !state.barsHidden }),
     play(verse) {
       // The mode changes only once something plays: with no recording, the user is still reading.

@@ -25,7 +25,13 @@ export function useAddress(session: Session, params: ReaderParams, entry: Entry)
     latest.current = address;
     session.enter(entry);
   });
-  useEffect(() => follow(), [address]);
+  const opened = useRef(false);
+  useEffect(() => {
+    if (opened.current) return follow();
+    opened.current = true;
+    // The session already stands on its first entry. Saving that can follow the first frame.
+    setTimeout(session.savePlace);
+  }, [address, session]);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;

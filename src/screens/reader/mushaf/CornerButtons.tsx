@@ -1,5 +1,5 @@
 // The round buttons on the frame's top corners: the translation of the page's top verse, and its bookmark.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { pageRange, type Page } from '../../../domain/quran/pages';
 import { reader } from '../../../locale/reader';
@@ -11,7 +11,7 @@ import { Touchable } from '../../../ui/Touchable';
 import { useSession } from '../useSession';
 import { useVerseMarks } from '../useVerseMarks';
 
-export function CornerButtons({ page }: { page: Page }): ReactElement {
+export const CornerButtons = memo(function CornerButtons({ page }: { page: Page }): ReactElement {
   const styles = useStyles();
   const { accentInk } = usePalette();
   const session = useSession();
@@ -42,7 +42,7 @@ export function CornerButtons({ page }: { page: Page }): ReactElement {
       )}
     </>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   target: { position: 'absolute', top: -2, alignItems: 'center' },

@@ -18,6 +18,7 @@ import { i18n } from '../../../locale/i18n';
 import { themedStyles } from '../../../ui/theme/theme';
 import { useLoaded } from '../../../ui/useLoaded';
 import { FRAME_FOOT, FRAME_HEAD, FRAME_MARGIN, type MushafLayout } from '../layout';
+import { useRested } from '../useRested';
 import { useSession, useSessionState } from '../useSession';
 import { CornerButtons } from './CornerButtons';
 import { PageImage } from './PageImage';
@@ -34,6 +35,8 @@ export function MushafPage({ page, current, layout }: Props): ReactElement {
   const zoomed = useSessionState((state) => state.zoomed);
   const sought = useSessionState((state) => (current ? state.sought : undefined));
   const boxes = useLoaded(partOfPage(page), boxParts.load, boxParts.peek).value?.[page];
+  const chosen = useSessionState((state) => current && state.selected !== undefined);
+  const rested = useRested(current, chosen || sought !== undefined);
   const { first } = pageRange(page);
 
   const scale = layout.image.width / IMAGE_WIDTH;
@@ -93,7 +96,7 @@ export function MushafPage({ page, current, layout }: Props): ReactElement {
             {i18n.t('reader:juzAndHizb', { juz: juzOf(first), hizb: hizbOf(first) })}
           </Text>
         </View>
-        <PageImage page={page} size={layout.image} boxes={current ? boxes : undefined} />
+        <PageImage page={page} size={layout.image} boxes={boxes} live={rested} />
         <Text maxFontSizeMultiplier={1.2} style={[styles.label, styles.foot]}>
           {page}
         </Text>

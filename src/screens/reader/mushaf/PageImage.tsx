@@ -1,29 +1,35 @@
 // A page's image, tinted by the theme, over its verses' areas.
 import { Image } from 'expo-image';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps, type ViewInstance } from 'react-native';
 import { pageImage } from '../../../device/mushafPages';
 import { textParts, verseInPart } from '../../../device/quranText';
-import { IMAGE_WIDTH, type VerseBox } from '../../../domain/quran/mushaf';
+import { IMAGE_WIDTH, verseAtPoint, type VerseBox } from '../../../domain/quran/mushaf';
 import { pageRange, type Page } from '../../../domain/quran/pages';
 import { partOfPage } from '../../../domain/quran/textParts';
-import { versesIn } from '../../../domain/quran/verses';
+import { versesIn, type VerseId } from '../../../domain/quran/verses';
 import { useAppSelector } from '../../../state/hooks';
 import { selectReadingSettings } from '../../../state/readingSettings';
 import { LoadFailed } from '../../../ui/LoadFailed';
 import { usePalette } from '../../../ui/theme/theme';
 import { useLoaded } from '../../../ui/useLoaded';
 import type { Size } from '../layout';
+import { useSession } from '../useSession';
 import { VerseArea } from './VerseArea';
 
 interface Props {
   page: Page;
   size: Size;
-  /** Only a page in view gets them. */
   boxes: VerseBox[] | undefined;
+  /** Whether the verses' areas are drawn yet. Taps do not wait for them. */
+  live: boolean;
 }
 
-function VerseAreas({ page, size, boxes }: Props & { boxes: VerseBox[] }): ReactElement[] {
+function VerseAreas({
+  page,
+  size,
+  boxes,
+}: Pick<Props, 'page' | 'size'> & { boxes: VerseBox[] }): ReactElement[] {
   const { value: part } = useLoaded(partOfPage(page), textParts.load, textParts.peek);
   const language = useAppSelector((state) =>
     selectReadingSettings(state).shown === 'arabic' ? 'arabic' : 'bosnian',
@@ -46,13 +52,32 @@ function VerseAreas({ page, size, boxes }: Props & { boxes: VerseBox[] }): React
   ));
 }
 
-export function PageImage({ page, size, boxes }: Props): ReactElement {
+export const PageImage = memo(function PageImage({ page, size, boxes, live }: Props): ReactElement {
   const { ink } = usePalette();
   const [failed, setFailed] = useState(false);
-  const readyBoxes = useDeferredValue(boxes);
+  const session = useSession();
+  const area = useRef<ViewInstance>(null);
+  const touched = useRef<VerseId>(undefined);
+
+  const onPressIn: PressableProps['onPressIn'] = ({ nativeEvent: { pageX, pageY } }) => {
+    // The measured size includes any zoom.
+    const { left, top, width } = area.current!.getBoundingClientRect();
+    const scale = IMAGE_WIDTH / width;
+    touched.current = verseAtPoint(boxes ?? [], (pageX - left) * scale, (pageY - top) * scale);
+  };
+
   return (
-    <View testID={`mushaf-${page}`} style={size}>
-      {readyBoxes && <VerseAreas page={page} size={size} boxes={readyBoxes} />}
+    <Pressable
+      ref={area}
+      testID={`mushaf-${page}`}
+      accessible={false}
+      tabIndex={-1}
+      onPressIn={onPressIn}
+      onPress={() => (touched.current ? session.tap(touched.current) : session.tapOutside())}
+      onLongPress={() => touched.current && session.set({ menu: { verse: touched.current } })}
+      style={size}
+    >
+      {live && boxes && <VerseAreas page={page} size={size} boxes={boxes} />}
       {failed ? (
         <LoadFailed retry={() => setFailed(false)} />
       ) : (
@@ -72,8 +97,8 @@ export function PageImage({ page, size, boxes }: Props): ReactElement {
           />
         </View>
       )}
-    </View>
+    </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({ ink: { pointerEvents: 'none' } });

@@ -1,6 +1,6 @@
-// One verse on the page image: its highlight, its marks, and the targets that select it.
+// One verse on the page image: its highlight, its marks, and its element for screen readers.
 import { memo, type ReactElement } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { VerseText } from '../../../device/quranText';
 import type { VerseBox } from '../../../domain/quran/mushaf';
 import { verseKey, verseLabel, type VerseId } from '../../../domain/quran/verses';
@@ -37,30 +37,14 @@ export const VerseArea = memo(function VerseArea({ verse, boxes, scale, spoken }
     height: height * scale,
   });
   const openMenu = (): void => session.set({ menu: { verse } });
-  const toggle = (): void => {
-    const { selected, explained } = session.getState();
-    if (selected === verse && explained) session.set({ selected: undefined });
-    else session.select(verse);
-  };
+  const tap = (): void => session.tap(verse);
 
   return (
     <>
       {boxes.map((box, line) => (
-        <Pressable
+        <View
           key={line}
           testID={`${highlighted ? 'highlight' : 'box'}-${verseKey(verse, '-')}`}
-          onPress={toggle}
-          onLongPress={openMenu}
-          // A verse is one element for a screen reader, however many lines it has.
-          {...(line === 0
-            ? {
-                role: 'button',
-                'aria-label': `${verseLabel(verse)}. ${spoken ?? ''}`,
-                accessibilityActions,
-                onAccessibilityAction: ({ nativeEvent }) =>
-                  nativeEvent.actionName === 'menu' ? openMenu() : toggle(),
-              }
-            : { 'aria-hidden': true, tabIndex: -1 })}
           style={[styles.box, placed(box), highlighted && styles.highlighted]}
         >
           {line === boxes.length - 1 && marks.some(Boolean) && (
@@ -70,7 +54,21 @@ export const VerseArea = memo(function VerseArea({ verse, boxes, scale, spoken }
               )}
             </View>
           )}
-        </Pressable>
+          {line === 0 && (
+            // A verse is one element, however many lines it has.
+            <Pressable
+              role="button"
+              aria-label={`${verseLabel(verse)}. ${spoken ?? ''}`}
+              accessibilityActions={accessibilityActions}
+              onAccessibilityAction={({ nativeEvent }) =>
+                nativeEvent.actionName === 'menu' ? openMenu() : tap()
+              }
+              onPress={tap}
+              onLongPress={openMenu}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
       ))}
     </>
   );

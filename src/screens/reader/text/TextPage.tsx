@@ -25,12 +25,12 @@ import { LoadFailed } from '../../../ui/LoadFailed';
 import { useLoaded } from '../../../ui/useLoaded';
 import { WIDE } from '../layout';
 import { anchoredProps, holdStill } from '../pager/scrolling';
+import { useRested } from '../useRested';
 import { useSession, useSessionState } from '../useSession';
 import { estimateHeight } from './estimate';
 import { grown, screenfulFrom } from './growth';
 import { PageEnd } from './PageEnd';
 import { OPENING_HEIGHT, SurahOpening } from './SurahOpening';
-import { useRested } from './useRested';
 import { VerseBlock } from './VerseBlock';
 
 interface Props {
