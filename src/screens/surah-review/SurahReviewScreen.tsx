@@ -9,6 +9,7 @@ import {
   surahs,
   verseKey,
   versesIn,
+  type Surah,
   type VerseId,
 } from '../../domain/quran/verses';
 import { useAppSelector } from '../../state/hooks';
@@ -17,6 +18,7 @@ import { StudyVerse } from '../../ui/goals/StudyVerse';
 import { KeepAwake } from '../../ui/KeepAwake';
 import { NotFound } from '../../ui/NotFound';
 import { QuranText } from '../../ui/quran/QuranText';
+import { useVerseText } from '../../ui/quran/useVerseText';
 import { VerseBar } from '../../ui/quran/VerseBar';
 import type { ScreenProps } from '../../ui/routes';
 import { contentStyles, Screen } from '../../ui/Screen';
@@ -37,6 +39,25 @@ function Basmala(): ReactElement {
   return <QuranText text={BASMALA} size={size} color={usePalette().softText} style={styles.basmala} />;
 }
 
+function Verses({ surah }: { surah: Surah }): ReactElement {
+  // Rows without their text are short, and the list would draw dozens of them ahead of the first words.
+  const loaded = useVerseText(surah.first).value !== undefined;
+  const verses = versesIn(surah);
+  return (
+    <FlatList
+      testID="review-list"
+      tabIndex={0}
+      data={loaded ? verses : verses.slice(0, FIRST_DRAWN)}
+      keyExtractor={String}
+      renderItem={renderVerse}
+      ListHeaderComponent={hasBasmalaHeading(surah) ? Basmala : undefined}
+      initialNumToRender={FIRST_DRAWN}
+      windowSize={7}
+      contentContainerStyle={contentStyles.list}
+    />
+  );
+}
+
 export function SurahReviewScreen({ route }: ScreenProps<'SurahReview'>): ReactElement {
   const { t } = useTranslation('goals');
   const surah = findSurah(Number(route.params.surah));
@@ -44,18 +65,7 @@ export function SurahReviewScreen({ route }: ScreenProps<'SurahReview'>): ReactE
   return (
     <Screen list title={`${surah.number}. ${surah.name}`}>
       <KeepAwake />
-      <FlatList
-        key={surah.number}
-        testID="review-list"
-        tabIndex={0}
-        data={versesIn(surah)}
-        keyExtractor={String}
-        renderItem={renderVerse}
-        ListHeaderComponent={hasBasmalaHeading(surah) ? Basmala : undefined}
-        initialNumToRender={FIRST_DRAWN}
-        windowSize={7}
-        contentContainerStyle={contentStyles.list}
-      />
+      <Verses key={surah.number} surah={surah} />
     </Screen>
   );
 }
