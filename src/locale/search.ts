@@ -20,7 +20,7 @@ export const search = {
   searching: 'Pretraživanje…',
   found: 'Pronađeno ajeta:',
   nothing:
-    'Ništa nije pronađeno. Pokušaj s kraćom ili drugom riječi: u Korkutovom prijevodu namaz je „molitva“, a sabur „strpljivost“.',
+    'Ništa nije pronađeno. Pokušaj s kraćom ili drugom riječi: u Korkutovom prijevodu namaz je „molitva“.',
   headings: {
     otherSpelling: 'Ajeti sa sličnim zapisom',
     scatteredWords: 'Tog izraza nema; ovi ajeti sadrže njegove riječi',

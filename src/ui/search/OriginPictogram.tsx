@@ -13,8 +13,8 @@ const KAABA = [
 const MOSQUE = [
   'M11.5 5.5h1V9c3.5 2 7.5 4.5 7.5 9.5 0 .9-.2 1.7-.5 2.5h-15c-.3-.8-.5-1.6-.5-2.5 0-5 4-7.5 7.5-9.5z',
   'M2 22.2h20V30h-8v-3a2 2 0 0 0-4 0v3H2z',
-  'M26.5 1l1.7 5.5h-3.4zM25 7.4h3V11h1.5v1.6h-6V11H25z',
-  'M24.6 13.5h3.8V18H30v1.6h-7V18h1.6zM24.2 20.5h4.6V30h-4.6z',
+  'M26.5 1l2.2 7h-4.4zM24.6 9h3.8v5h-3.8z',
+  'M23.6 15h5.8l-.7 2v13h-4.4V17z',
 ].join('');
 
 export function OriginPictogram({ meccan }: { meccan: boolean }): ReactElement {

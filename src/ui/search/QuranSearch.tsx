@@ -2,7 +2,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { loadSearchIndex } from '../../device/searchIndex';
+import { loadSearchIndex, peekSearchIndex } from '../../device/searchIndex';
+import { search } from '../../domain/search/search';
 import type { Mode } from '../../state/places';
 import { contentStyles } from '../Screen';
 import { SearchField } from '../SearchField';
@@ -16,8 +17,17 @@ interface Props {
   children: ReactNode;
 }
 
-/** A failure here is reported by the search that needs the text, which tries again. */
-const preload = (): void => void loadSearchIndex('bosnian').catch(() => undefined);
+/**
+ * One throwaway search compiles the patterns before the first keystroke needs them. A failed load is
+ * reported by the search that needs the text, which tries again.
+ */
+function preload(): void {
+  if (peekSearchIndex('bosnian')) return;
+  loadSearchIndex('bosnian').then(
+    (index) => search('u ime', index),
+    () => undefined,
+  );
+}
 
 export function QuranSearch({ query, onChangeQuery, mode, autoFocus, children }: Props): ReactElement {
   const { t } = useTranslation('search');

@@ -51,7 +51,9 @@ export const SearchResults = memo(function SearchResults(props: { query: string;
   const open = useOpenResult(mode);
   const language = languageOf(query);
   const { value: index, retry } = useLoaded(language, loadSearchIndex, peekSearchIndex);
-  const { value: translation } = useLoaded('bosnian', loadSearchIndex, peekSearchIndex);
+  // Read anew on each render, so that a retry of the index above brings the translation too.
+  const translation =
+    useLoaded('bosnian', loadSearchIndex, peekSearchIndex).value ?? peekSearchIndex('bosnian');
   const results = useMemo(() => search(query, index), [query, index]);
   const items = useMemo(() => (results === 'tooLong' ? [] : itemsOf(results)), [results]);
 

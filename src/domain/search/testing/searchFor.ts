@@ -23,6 +23,7 @@ function describe(place: Place) {
 export const placesFor = (query: string) => searchFor(query).places.map(describe);
 
 export function versesFor(query: string) {
-  const { text } = searchFor(query);
-  return text ? [...text.verses, ...text.inside].map((verse) => verseKey(verse)) : [];
+  const { places, text } = searchFor(query);
+  const listed = places.flatMap((place) => (place.kind === 'verse' ? [place.verse] : []));
+  return listed.concat(text?.verses ?? [], text?.inside ?? []).map((verse) => verseKey(verse));
 }

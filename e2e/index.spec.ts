@@ -1,0 +1,37 @@
+import { expect, test } from '@playwright/test';
+
+test.beforeEach(({ page }) => page.goto('/kuran'));
+
+test('the index lists all 114 surahs, and each opens at its page', async ({ page }) => {
+  await expect(page.getByTestId(/^surah-\d+$/)).toHaveCount(114);
+  await expect(page.getByTestId('surah-2')).toContainText(/El-Bekare.*البقرة.*Krava.*286 ajeta/);
+  await page.getByTestId('surah-114').click();
+  await expect(page.getByTestId('reader-page')).toHaveText('604');
+  await page.goBack();
+  await expect(page.getByTestId('surah-114')).toBeInViewport();
+});
+
+test('a juz opens into its surahs', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Džuzovi' }).click();
+  await page.getByTestId('juz-11').click();
+  await page.getByRole('button', { name: 'Et-Tevbe (93–129)' }).click();
+  await expect(page.getByTestId('reader-page')).toHaveText('201');
+  await expect(page.getByTestId('arabic-9-93')).toBeInViewport();
+});
+
+test('an earlier place stays one tap away, in its own mode only', async ({ page }) => {
+  for (const [surah, number] of [
+    [3, '50'],
+    [18, '293'],
+  ] as const) {
+    await page.getByTestId(`surah-${surah}`).click();
+    await expect(page.getByTestId('reader-page')).toHaveText(number);
+    await page.goBack();
+  }
+  await expect(page.getByTestId('continue-reading')).toContainText('El-Kehf, ajet 1 · str. 293');
+  await page.getByRole('radio', { name: 'Slušanje' }).click();
+  await expect(page.getByTestId('recent-place')).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Čitanje' }).click();
+  await page.getByTestId('recent-place').click();
+  await expect(page.getByTestId('reader-page')).toHaveText('50');
+});

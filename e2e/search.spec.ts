@@ -1,0 +1,68 @@
+import { expect, test, type Page } from '@playwright/test';
+
+const type = (page: Page, query: string) => page.getByTestId('search-input').fill(query);
+
+test.beforeEach(({ page }) => page.goto('/kuran'));
+
+test('words are found and marked in both languages', async ({ page }) => {
+  await type(page, 'takodjer');
+  await expect(page.getByTestId('search-count')).toHaveText('4');
+  await expect(page.getByTestId('search-result-39-30').getByTestId('search-match')).toHaveText('također');
+  await type(page, 'يابني اسرائيل');
+  await expect(page.getByTestId('search-count')).toHaveText('6');
+  await expect(page.getByTestId('search-result-61-6').getByTestId('search-match')).toHaveCount(1);
+});
+
+test('a name filters the surahs, and clearing brings them back', async ({ page }) => {
+  await type(page, 'dzinn');
+  await expect(page.getByTestId(/^surah-\d+$/)).toHaveText([/El-Džinn/]);
+  await page.getByRole('button', { name: 'Obriši unos' }).click();
+  await expect(page.getByTestId(/^surah-\d+$/)).toHaveCount(114);
+});
+
+test('a result is a look-up: the place stays, and Back returns to the same results', async ({ page }) => {
+  await type(page, 'str. 50');
+  await page.getByTestId('search-page-50').click();
+  await expect(page.getByTestId('reader-page')).toHaveText('50');
+  await page.goBack();
+
+  await type(page, 'milost');
+  const result = page.getByTestId('search-result-2-207');
+  await result.click();
+  await expect(page.getByTestId('translation-2-207')).toBeInViewport();
+  await page.goBack();
+  await expect(result).toBeInViewport();
+
+  await type(page, '');
+  await expect(page.getByTestId('continue-reading')).toContainText('str. 50');
+});
+
+test('a missing verse and an overlong query are explained', async ({ page }) => {
+  await type(page, '2:287');
+  await expect(page.getByTestId('search-problem')).toContainText('sura El-Bekare ima 286 ajeta');
+  await type(page, 'a'.repeat(501));
+  await expect(page.getByTestId('search-problem')).toContainText('najviše 500 znakova');
+  await expect(page.getByTestId('search-input')).toHaveValue('a'.repeat(501));
+});
+
+test('the texts load only when searching, and a failed load can be retried', async ({ page }) => {
+  let requests = 0;
+  await page.route('**/generated/search/**', (route) => (requests++, route.abort()));
+  await page.reload();
+  await page.getByTestId('surah-114').waitFor();
+  expect(requests).toBe(0);
+  await type(page, 'nema prisiljavanja');
+  const retry = page.getByRole('button', { name: 'Pokušaj ponovo' });
+  await retry.waitFor();
+  await page.unrouteAll();
+  await retry.click();
+  await expect(page.getByTestId('search-result-2-256')).toContainText('prisiljavanja');
+});
+
+test('the search screen opens with its box ready', async ({ page }) => {
+  await page.goto('/trazi');
+  await expect(page.getByTestId('search-input')).toBeFocused();
+  await page.keyboard.type('ajetul kursija');
+  await page.getByTestId('search-result-2-255').click();
+  await expect(page.getByTestId('reader-page')).toHaveText('42');
+});
