@@ -1,0 +1,169 @@
+// What the text view shows, and the reading settings.
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Locator, type Page } from '@playwright/test';
+import {
+  boxOf,
+  button,
+  changeSettings,
+  expectOnTop,
+  openReader,
+  SMALL_PHONE,
+  sourceText,
+  withSettings,
+} from './reader';
+
+/** The fonts that the browser really drew an element with. A missing glyph would bring in a second one. */
+async function fontsOf(page: Page, testId: string) {
+  const session = await page.context().newCDPSession(page);
+  const { root } = await session.send('DOM.getDocument');
+  await session.send('CSS.enable');
+  const selector = `[data-testid="${testId}"]`;
+  const { nodeId } = await session.send('DOM.querySelector', { nodeId: root.nodeId, selector });
+  const { fonts } = await session.send('CSS.getPlatformFontsForNode', { nodeId });
+  return fonts.map(({ familyName }) => familyName);
+}
+
+/** How far the ink of any word reaches out of its line, and the text out of the screen's sides. */
+const overflowOf = (text: Locator) =>
+  text.evaluate(async (node) => {
+    await document.fonts.ready;
+    const { fontSize, fontFamily, lineHeight } = getComputedStyle(node);
+    const canvas = document.createElement('canvas').getContext('2d')!;
+    canvas.font = `${fontSize} ${fontFamily}`;
+    const reaches = node.textContent!.split(' ').map((word) => {
+      const ink = canvas.measureText(word);
+      const baseline = (parseFloat(lineHeight) + ink.fontBoundingBoxAscent - ink.fontBoundingBoxDescent) / 2;
+      const below = parseFloat(lineHeight) - baseline;
+      return Math.max(ink.actualBoundingBoxAscent - baseline, ink.actualBoundingBoxDescent - below);
+    });
+    const range = document.createRange();
+    range.selectNodeContents(node);
+    const lines = [...range.getClientRects()];
+    const sides = lines.flatMap(({ left, right }) => [-left, right - innerWidth]);
+    return { line: Math.max(0, ...reaches), screen: Math.max(0, ...sides) };
+  });
+
+test('verses stand on their pages byte for byte, drawn by the Quran font alone', async ({ page }) => {
+  for (const [verse, number, rosette] of [
+    ['2-5', 2, '٥'],
+    ['2-72', 11, '٧٢'],
+    ['5-77', 121, '٧٧'],
+    ['17-7', 282, '٧'],
+    ['100-7', 599, '٧'],
+  ] as const) {
+    await openReader(page, `/kuran/${verse.replace('-', '/')}`, number);
+    await expectOnTop(page, verse);
+    const text = (kind: string) => page.getByTestId(`${kind}-${verse}`).textContent();
+    expect(await text('arabic')).toBe(`${sourceText('arabic', verse)}\u00a0${rosette}`);
+    expect(await text('translation')).toBe(sourceText('bosnian', verse));
+    await expect.poll(() => fontsOf(page, `arabic-${verse}`)).toEqual([expect.stringMatching(/HAFS/i)]);
+  }
+});
+
+test('the basmala is verse 1 of El-Fatiha, absent from Et-Tevbe, and one heading elsewhere', async ({
+  page,
+}) => {
+  const basmala = sourceText('arabic', '1-1');
+  for (const [surah, number, headings] of [
+    [1, 1, 0],
+    [9, 187, 0],
+    [95, 597, 1],
+    [97, 598, 1],
+  ]) {
+    await openReader(page, `/kuran/${surah}/1`, number);
+    await expect(page.getByTestId(`surah-band-${surah}`)).toBeInViewport();
+    const heading = page.getByTestId(`basmala-${surah}`);
+    expect(await heading.allTextContents()).toEqual(Array(headings).fill(basmala));
+    const opening = await page.getByTestId(`arabic-${surah}-1`).textContent();
+    expect(opening!.includes(basmala.split(' ').at(-1)!)).toBe(surah === 1);
+  }
+});
+
+// A browser has no system font scale; twice the size on a phone wraps as this size does on half its width.
+for (const arabicSize of [18, 48]) {
+  test(`no mark is clipped and nothing overflows at size ${arabicSize}`, async ({ page }) => {
+    await withSettings(page, { arabicSize });
+    for (const [verse, number] of [
+      ['1-2', 1],
+      ['2-282', 48],
+    ] as const) {
+      await openReader(page, `/kuran/${verse.replace('-', '/')}`, number);
+      for (const width of [SMALL_PHONE.width, 390 / 2]) {
+        await page.setViewportSize({ ...SMALL_PHONE, width });
+        for (const kind of ['arabic', 'translation']) {
+          const text = page.getByTestId(`${kind}-${verse}`);
+          await expect
+            .poll(() => overflowOf(text), `${kind} ${verse} ${width}`)
+            .toEqual({ line: 0, screen: 0 });
+        }
+      }
+    }
+  });
+}
+
+test('a sajda is labelled, and 22:77 keeps its sign but is no Hanafi sajda', async ({ page }) => {
+  await openReader(page, '/kuran/7/206', 176);
+  await expect(page.getByText('Sedžda', { exact: true })).toBeInViewport();
+  await openReader(page, '/kuran/22/77', 341);
+  await expect(page.getByTestId('arabic-22-77')).toContainText('۩');
+  await expect(page.getByText(/po hanefijskom mezhebu se ovdje ne čini/)).toBeInViewport();
+  await expect(page.getByText('Sedžda', { exact: true })).toHaveCount(0);
+});
+
+test('the header names the surah and juz of the verse on top', async ({ page }) => {
+  await openReader(page, '/kuran/17/111', 293);
+  await expect(page.getByRole('heading', { name: /^El-Isra/ })).toBeInViewport();
+  await openReader(page, '/kuran/18/1', 293);
+  await expect(page.getByRole('heading', { name: 'El-Kehf', exact: true })).toBeInViewport();
+  await expect(page.getByText('15. džuz · stranica 293')).toBeInViewport();
+});
+
+test('the translation stands under the Arabic, and from 700 dp beside it', async ({ page }) => {
+  await page.setViewportSize({ width: 699, height: 900 });
+  await openReader(page, '/kuran/3/7', 50);
+  const boxes = () =>
+    Promise.all(['arabic', 'translation'].map((id) => boxOf(page.getByTestId(`${id}-3-7`))));
+  const [above, below] = await boxes();
+  expect(below.y).toBeGreaterThanOrEqual(above.bottom);
+
+  await page.setViewportSize({ width: 700, height: 900 });
+  await expect(async () => {
+    const [arabic, translation] = await boxes();
+    expect(translation.right).toBeLessThanOrEqual(arabic.x);
+    expect(Math.abs(translation.y - arabic.y)).toBeLessThan(28);
+  }).toPass({ timeout: 15_000 });
+  await expectOnTop(page, '3-7');
+});
+
+test('either text can be turned off but never both, and the settings survive a reload', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/50', 50);
+  await changeSettings(page, async (dialog) => {
+    const toggle = (name: string) => dialog.getByRole('switch', { name });
+    await toggle('Prijevod').tap();
+    await expect(dialog.getByText(sourceText('bosnian', '112-1'))).toBeHidden();
+    await toggle('Arapski tekst').tap();
+    await expect(toggle('Arapski tekst')).not.toBeChecked();
+    await expect(toggle('Prijevod')).toBeChecked();
+    await dialog.getByLabel('Veličina prijevoda').fill('30');
+    await expect(dialog.getByText(sourceText('bosnian', '112-1'))).toHaveCSS('font-size', '30px');
+  });
+
+  await page.reload();
+  await expect(page.getByTestId('translation-3-1')).toHaveCSS('font-size', '30px');
+  await expect(page.getByTestId(/^arabic-/)).toHaveCount(0);
+  await expect(page.getByTestId('basmala-3')).toHaveText(sourceText('bosnian', '1-1'));
+});
+
+test('in the dark theme a highlighted verse and its neighbour are both readable', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/1', 1);
+  await changeSettings(page, (dialog) => dialog.getByRole('radio', { name: 'Tamna' }).tap());
+  for (const ayah of [1, 2]) {
+    await openReader(page, `/kuran/1/${ayah}`, 1);
+    await expect(page.getByTestId(/^highlight-/)).toHaveAttribute('data-testid', `highlight-1-${ayah}`);
+    await expect(button(page, `Označi, ajet ${ayah + 1}`)).toBeInViewport();
+    const { violations, passes } = await new AxeBuilder({ page }).withRules('color-contrast').analyze();
+    expect(violations).toEqual([]);
+    const checked = passes.flatMap(({ nodes }) => nodes.map(({ html }) => html)).join();
+    for (const verse of [ayah, ayah + 1]) expect(checked).toContain(`translation-1-${verse}`);
+  }
+});

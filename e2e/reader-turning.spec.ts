@@ -1,0 +1,81 @@
+// Turning pages: by finger, buttons, keys and slider.
+import { expect, test } from '@playwright/test';
+import { touchscreen } from './helpers';
+import { boxOf, button, expectPage, expectPlaces, openReader, stroke, swipe } from './reader';
+
+for (const view of ['tekst', 'mushaf']) {
+  test(`${view}: swipes, buttons and arrow keys turn in a mushaf's direction`, async ({ page }) => {
+    await openReader(page, `/kuran/stranica/50?prikaz=${view}`, 50);
+    const turns = [
+      [() => swipe(page, 'right'), 51],
+      [() => swipe(page, 'right'), 52],
+      [() => button(page, 'Sljedeća stranica').tap(), 53],
+      [() => page.keyboard.press('ArrowLeft'), 54],
+      [() => swipe(page, 'left'), 53],
+      [() => button(page, 'Prethodna stranica').tap(), 52],
+      [() => page.keyboard.press('ArrowRight'), 51],
+    ] as const;
+    for (const [turn, number] of turns) {
+      await turn();
+      await expectPage(page, number);
+    }
+    await expect(page).toHaveURL(`/kuran/stranica/51?prikaz=${view}`);
+  });
+}
+
+test('the page follows the finger, and a peek at the next one is no turn', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/50', 50);
+  const verse = page.getByTestId('arabic-3-1');
+  const atRest = (await boxOf(verse)).x;
+  const touch = await touchscreen(page);
+  await touch('touchStart', { x: 40, y: 400 });
+  for (const x of [80, 140, 200]) await touch('touchMove', { x, y: 400 });
+  await expect.poll(async () => (await boxOf(verse)).x - atRest).toBeGreaterThan(120);
+  await expect(page.getByTestId('arabic-3-10')).toBeInViewport();
+
+  for (const x of [140, 80, 60]) await touch('touchMove', { x, y: 400 });
+  await touch('touchEnd');
+  await expectPage(page, 50);
+  await expectPlaces(page, ['ajet 1 · str. 50']);
+});
+
+test('a short flick turns exactly one page', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/50', 50);
+  await stroke(page, { x: 100, y: 400 }, { x: 220, y: 400 }, 'fling');
+  await expectPage(page, 51);
+  await expectPlaces(page, ['str. 51']);
+});
+
+test('thirty quick key presses turn thirty pages of one place', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/50', 50);
+  for (let press = 0; press < 30; press++) await page.keyboard.press('ArrowLeft');
+  await expectPage(page, 80);
+  await expect(page).toHaveURL('/kuran/stranica/80');
+  await expectPlaces(page, ['str. 80']);
+});
+
+test('the slider names the surah while it moves, and jumps only when it is let go', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/1', 1);
+  const { x, y, right, height } = await boxOf(page.getByRole('slider', { name: 'Izbor stranice' }));
+  const touch = await touchscreen(page);
+  await touch('touchStart', { x: right - 10, y: y + height / 2 });
+  for (const to of [right - 50, x + 50, x - 20]) await touch('touchMove', { x: to, y: y + height / 2 });
+  await expect(page.getByTestId('scrub-label')).toHaveText('El-Ihlas · str. 604');
+  await expectPage(page, 1);
+
+  await touch('touchEnd');
+  await expectPage(page, 604);
+  await expect(page.getByTestId('scrub-label')).toBeHidden();
+  await expectPlaces(page, ['str. 604', 'str. 1']);
+});
+
+test('the arrow keys leave the page alone while a dialog is open', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/50', 50);
+  await button(page, 'Postavke čitanja').tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('ArrowLeft');
+  await page.getByTestId('dialog-close').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.keyboard.press('ArrowLeft');
+  await expectPage(page, 51);
+});
