@@ -31,7 +31,10 @@ function PageSlider(): ReactElement {
   const onSettle = (value: number): void => {
     const target = toPage(value);
     setScrubbed(undefined);
-    if (target && target !== page) session.enter({ page: target, mode: session.getState().mode });
+    if (!target || target === page) return;
+    // The keyboard moves the slider a page at a time; a place for each press would push the others out.
+    if (Math.abs(target - page) === 1) session.turnTo(target);
+    else session.enter({ page: target, mode: session.getState().mode });
   };
   return (
     <View style={styles.slider}>

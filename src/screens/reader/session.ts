@@ -2,7 +2,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { pageOf, pageRange, toPage, type Page } from '../../domain/quran/pages';
 import type { VerseId } from '../../domain/quran/verses';
-import { placeMoved, placeOpened, selectOpeningVerse, type Mode } from '../../state/places';
+import { placeMoved, placeOpened, selectOpeningVerse, selectPlaces, type Mode } from '../../state/places';
 import { reciteFrom, selectRecitedVerse } from '../../state/recitation';
 import type { AppStore } from '../../state/types';
 import type { VerseMenuProps } from '../../ui/verse/VerseMenu';
@@ -80,7 +80,10 @@ export function createSession(store: AppStore, first: Entry): Session {
     zoomed: false,
   };
   let enteredMode = state.mode;
-  let awaitingRecitation = false;
+  /** The verse that "play from here" asked for, until the player reaches it. */
+  let awaited: VerseId | undefined;
+  /** Where the reading stood when "play from here" took over. */
+  let interrupted: Pick<SessionState, 'page' | 'placeId'> | undefined;
   const tops = new Map<Page, VerseId>();
   const listeners = new Set<() => void>();
 
@@ -104,17 +107,17 @@ export function createSession(store: AppStore, first: Entry): Session {
   function moveTo(verse: VerseId, changes: Partial<SessionState> = {}): void {
     const page = pageOf(verse);
     const turned = page !== state.page;
-    // After "play from here" has been stopped, turning the pages is reading again.
-    const mode = turned && !selectRecitedVerse(store.getState()) ? enteredMode : state.mode;
-    if (turned && (!state.placeId || mode !== state.mode)) {
-      const placeId = nanoid();
-      // As a move, not an opening: browsing from a look-up must not replace a place on this page.
-      store.dispatch(placeMoved({ mode, id: placeId, verse }));
-      return set({ ...changes, mode, placeId, page, verse });
+    let { mode, placeId } = state;
+    // After "play from here" has been stopped, moving on is reading again.
+    if (mode !== enteredMode && !selectRecitedVerse(store.getState())) {
+      mode = enteredMode;
+      placeId = interrupted?.page === state.page ? interrupted.placeId : interrupted?.placeId && nanoid();
     }
-    if (state.placeId && verse !== state.verse)
-      store.dispatch(placeMoved({ mode, id: state.placeId, verse }));
-    set({ ...changes, page, verse });
+    // As a move, not an opening: browsing from a look-up must not replace a place on this page.
+    if (turned) placeId ??= nanoid();
+    if (placeId && (verse !== state.verse || placeId !== state.placeId))
+      store.dispatch(placeMoved({ mode, id: placeId, verse }));
+    set({ ...changes, mode, placeId, page, verse });
   }
 
   const topOf = (page: Page): VerseId =>
@@ -129,13 +132,17 @@ export function createSession(store: AppStore, first: Entry): Session {
     moveTo(verse, { selected: verse, explained: true, sought: { verse } });
 
   function recited(verse: VerseId): void {
-    if (awaitingRecitation && state.mode === 'read') {
+    if (verse === awaited && state.mode === 'read') {
+      interrupted = state;
       const position = positionAt(store, { page: pageOf(verse), mode: 'listen' });
       open({ ...position, verse, sought: { verse } }, verse);
     } else if (state.mode === 'listen') {
+      // On a jump the player has started a place of its own, and the one that was followed stays behind.
+      const [heard] = selectPlaces(store.getState(), 'listen');
+      if (heard?.verse === verse) state = { ...state, placeId: heard.id };
       moveTo(verse, { sought: { verse }, ...(state.selected && { selected: verse }) });
     }
-    awaitingRecitation = false;
+    if (verse === awaited) awaited = undefined;
   }
 
   return {
@@ -167,9 +174,9 @@ export function createSession(store: AppStore, first: Entry): Session {
     tapOutside: () => set({ selected: undefined, barsHidden: !state.barsHidden }),
     play(verse) {
       // The mode changes only once something plays: with no recording, the user is still reading.
-      awaitingRecitation = true;
+      awaited = verse;
       store.dispatch(reciteFrom(verse));
-      if (awaitingRecitation && selectRecitedVerse(store.getState()) === verse) recited(verse);
+      if (awaited && selectRecitedVerse(store.getState()) === verse) recited(verse);
     },
     recited,
   };

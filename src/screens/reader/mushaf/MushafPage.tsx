@@ -75,6 +75,8 @@ export function MushafPage({ page, current, layout }: Props): ReactElement {
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={100}
       onScroll={onScroll}
+      onScrollEndDrag={onScroll}
+      onMomentumScrollEnd={onScroll}
       onLayout={({ nativeEvent }) =>
         nativeEvent.layout.height > 0 &&
         setVisibleHeight(Math.min(nativeEvent.layout.height, layout.page.height))

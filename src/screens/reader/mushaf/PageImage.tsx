@@ -81,7 +81,7 @@ export const PageImage = memo(function PageImage({ page, size, boxes, live }: Pr
       {failed ? (
         <LoadFailed retry={() => setFailed(false)} />
       ) : (
-        <View style={styles.ink}>
+        <View aria-hidden style={styles.ink}>
           <Image
             source={pageImage(page)}
             tintColor={ink}

@@ -1,7 +1,7 @@
 // The selected verse's translation under the page, with the way to the previous and the next verse.
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewInstance, type ViewProps } from 'react-native';
 import { continuesSentence } from '../../../domain/quran/sentences';
 import { surahOf, toVerseId, verseLabel, type VerseId } from '../../../domain/quran/verses';
 import { useAppSelector } from '../../../state/hooks';
@@ -11,7 +11,7 @@ import { LoadFailed } from '../../../ui/LoadFailed';
 import { useVerseText } from '../../../ui/quran/useVerseText';
 import { Text } from '../../../ui/Text';
 import { themedStyles } from '../../../ui/theme/theme';
-import { SajdaLabel, Translation } from '../Translation';
+import { SajdaLabel, Translation, TRANSLATION_LINE_HEIGHT } from '../Translation';
 import { useSession } from '../useSession';
 
 function Meaning({ verse, size }: { verse: VerseId; size: number }): ReactElement {
@@ -20,16 +20,27 @@ function Meaning({ verse, size }: { verse: VerseId; size: number }): ReactElemen
   const { value: text, retry } = useVerseText(verse);
   const { value: before } = useVerseText(previous);
   const continues = text && before && previous !== verse && continuesSentence(before.bosnian, text.bosnian);
+  const scroller = useRef<ScrollViewInstance>(null);
+  // Of a long verse before, only the end starts in sight.
+  const onContextLayout: ViewProps['onLayout'] = ({ nativeEvent: { layout } }) => {
+    const y = layout.height - 2 * size * TRANSLATION_LINE_HEIGHT;
+    if (y > 0) scroller.current?.scrollTo({ y: layout.y + y, animated: false });
+  };
   return (
     <ScrollView
       key={verse}
+      ref={scroller}
       tabIndex={0}
       aria-live="polite"
       style={styles.scroll}
       contentContainerStyle={styles.texts}
     >
       {retry && <LoadFailed retry={retry} />}
-      {continues && <Translation dimmed verse={previous} text={before.bosnian} size={size - 2} />}
+      {continues && (
+        <View onLayout={onContextLayout}>
+          <Translation dimmed verse={previous} text={before.bosnian} size={size - 2} />
+        </View>
+      )}
       {text && <Translation verse={verse} text={text.bosnian} size={size} />}
       <SajdaLabel verse={verse} />
     </ScrollView>

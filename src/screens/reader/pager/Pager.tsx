@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
-import { pagerCellStyle, pagerProps } from './scrolling';
+import { neighbourProps, pagerCellStyle, pagerProps, snapStyle } from './scrolling';
 
 interface Props {
   count: number;
@@ -31,6 +31,10 @@ export function Pager({ count, index, width, locked, onTurn, renderLeaf }: Props
   const showing = useRef<number>(undefined);
   // Until a jump has landed, scroll events still tell of the old offset.
   const jumping = useRef(true);
+  // A long, fast swipe overshoots the leaf that it turns to, so until it is over nothing beyond that one snaps.
+  const [glide, setGlide] = useState<{ to: number; beyond: number }>();
+  const snaps = (leaf: number): boolean =>
+    Math.abs(leaf - index) <= 1 && !(glide?.to === index && glide.beyond === leaf);
 
   useLayoutEffect(() => {
     if (showing.current === index) return;
@@ -44,10 +48,13 @@ export function Pager({ count, index, width, locked, onTurn, renderLeaf }: Props
     if (Math.abs(layoutMeasurement.width - width) > 1) return;
     const position = count - 1 - contentOffset.x / width;
     const distance = Math.abs(position - showing.current!);
+    if (distance * width < 1) setGlide(undefined);
     if (distance < 1 - ARRIVED) jumping.current = false;
     else if (!jumping.current) {
-      showing.current = Math.round(position);
-      onTurn(showing.current);
+      const to = Math.round(position);
+      setGlide({ to, beyond: to + Math.sign(to - showing.current!) });
+      showing.current = to;
+      onTurn(to);
     }
   };
 
@@ -68,12 +75,17 @@ export function Pager({ count, index, width, locked, onTurn, renderLeaf }: Props
       contentOffset={opening}
       contentContainerStyle={{ width: count * width }}
       scrollEventThrottle={16}
+      onTouchStart={() => setGlide(undefined)}
       onScroll={onScroll}
       onMomentumScrollEnd={onScroll}
       testID="reader-pager"
     >
       {leaves.map((leaf) => (
-        <View key={leaf} aria-hidden={leaf !== index} style={[styles.cell, { left: offsetOf(leaf), width }]}>
+        <View
+          key={leaf}
+          {...(leaf !== index && neighbourProps)}
+          style={[styles.cell, snaps(leaf) && snapStyle, { left: offsetOf(leaf), width }]}
+        >
           {(leaf === index || Math.abs(leaf - settled) <= 1) && renderLeaf(leaf, leaf === index)}
         </View>
       ))}

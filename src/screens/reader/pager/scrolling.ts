@@ -1,8 +1,12 @@
 // What the Reader's scroll views need from the platform: snapping to pages, and holding still when content is added above.
-import type { ScrollViewInstance, ScrollViewProps, ViewStyle } from 'react-native';
+import type { ScrollViewInstance, ScrollViewProps, ViewProps, ViewStyle } from 'react-native';
 
 export const pagerProps: ScrollViewProps = { pagingEnabled: true };
 export const pagerCellStyle: ViewStyle = {};
+/** For a leaf at which a swipe may come to rest. */
+export const snapStyle: ViewStyle = {};
+/** Keeps screen readers and the keyboard out of a neighbouring leaf. */
+export const neighbourProps: ViewProps = { 'aria-hidden': true };
 
 export const anchoredProps: ScrollViewProps = { maintainVisibleContentPosition: { minIndexForVisible: 0 } };
 

@@ -4,10 +4,12 @@ import type * as phone from './scrolling';
 
 const css = (style: Record<string, string>): ViewStyle => style;
 
-export const pagerProps: typeof phone.pagerProps = {
-  style: css({ scrollSnapType: 'x mandatory', overscrollBehaviorX: 'none' }),
-};
-export const pagerCellStyle = css({ scrollSnapAlign: 'start', scrollSnapStop: 'always', contain: 'strict' });
+// No `overscrollBehavior` here: a swipe past either end has to reach the body's, or Chrome takes it for Back.
+export const pagerProps: typeof phone.pagerProps = { style: css({ scrollSnapType: 'x mandatory' }) };
+export const pagerCellStyle = css({ contain: 'strict' });
+export const snapStyle = css({ scrollSnapAlign: 'start', scrollSnapStop: 'always' });
+// Tabbing into a neighbour would scroll it into view, and so turn the page.
+export const neighbourProps = { 'aria-hidden': true, inert: true } as typeof phone.neighbourProps;
 
 // The browser's own anchoring does nothing at the very top, which is where a page opens.
 export const anchoredProps: typeof phone.anchoredProps = { style: css({ overflowAnchor: 'none' }) };

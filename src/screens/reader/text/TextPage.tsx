@@ -89,8 +89,12 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
     scroller.current?.scrollTo({ y: node.offsetTop, animated: false });
   }, [sought, drawn]);
 
-  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-    if (layoutMeasurement.height === 0) return;
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const end = nodes.current.get(drawn.last);
+    if (layoutMeasurement.height === 0 || !end) return;
+    // On a phone an event can arrive after the page has grown, and its offset then points at an earlier verse.
+    if (Math.abs(end.offsetTop + end.offsetHeight - contentSize.height) > 2) return;
     setScrolled(true);
     const top = versesIn(drawn).find((verse) => {
       const node = nodes.current.get(verse);
