@@ -1,6 +1,6 @@
 // A slider over whole numbers, in the theme's colours.
 import NativeSlider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH, usePalette } from './theme/theme';
 
@@ -20,6 +20,7 @@ export interface SliderProps {
 
 export function Slider({ label, min, max, onChange, onSettle, ...rest }: SliderProps): ReactElement {
   const palette = usePalette();
+  const held = useRef(false);
   return (
     <NativeSlider
       {...rest}
@@ -28,8 +29,16 @@ export function Slider({ label, min, max, onChange, onSettle, ...rest }: SliderP
       maximumValue={max}
       step={1}
       tapToSeek
-      onValueChange={onChange}
-      onSlidingComplete={onSettle}
+      onSlidingStart={() => (held.current = true)}
+      onValueChange={(value) => {
+        onChange?.(value);
+        // A screen reader steps the value without ever holding or releasing the thumb.
+        if (!held.current) onSettle?.(value);
+      }}
+      onSlidingComplete={(value) => {
+        held.current = false;
+        onSettle?.(value);
+      }}
       minimumTrackTintColor={palette.chosen}
       maximumTrackTintColor={palette.outline}
       thumbTintColor={palette.chosen}

@@ -1,9 +1,8 @@
-// Fetches what the Reader's first render needs, so that it draws once instead of once per arrival.
-import { textParts } from '../../device/quranText';
+// Fetches the Reader's code and data ahead of its first render.
 import { pageOf } from '../../domain/quran/pages';
-import { partOfPage } from '../../domain/quran/textParts';
 import { selectReadingSettings } from '../../state/readingSettings';
 import type { RootState } from '../../state/types';
+import { preloadPage } from '../../ui/quran/preloadPage';
 import type { ReaderParams } from '../../ui/routes';
 import { readEntry, readView } from './entry';
 import { MushafView } from './mushaf/deferredView';
@@ -13,7 +12,7 @@ export async function preloadReader(state: RootState, params: ReaderParams): Pro
   if ('problem' in entry) return;
   const view = readView(params) ?? selectReadingSettings(state).view;
   const page = 'page' in entry ? entry.page : pageOf(entry.verse);
-  await (view === 'mushaf' ? MushafView.preload() : textParts.load(partOfPage(page)));
+  await Promise.all([preloadPage(page, view), view === 'mushaf' && MushafView.preload()]);
 }
 
 /** For an app that started elsewhere: has the user's view ready before the first tap. */

@@ -2,15 +2,15 @@
 import { StackActions, useNavigation, type NavigationAction } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { textParts } from '../../device/quranText';
 import { pageOf, pageRange, type Page } from '../../domain/quran/pages';
-import { partOfPage } from '../../domain/quran/textParts';
 import type { VerseId } from '../../domain/quran/verses';
 import { useAppStore } from '../../state/hooks';
 import { placeOpened, selectMode, selectOpeningVerse, type Mode } from '../../state/places';
+import { selectReadingSettings } from '../../state/readingSettings';
 import { reciteFrom } from '../../state/recitation';
 import type { AppStore } from '../../state/types';
 import type { ReaderParams } from '../routes';
+import { preloadPage } from './preloadPage';
 import { pageParams, verseParams } from './readerLink';
 
 interface OpenReader {
@@ -27,8 +27,7 @@ function createOpener(navigation: { dispatch(action: NavigationAction): void }, 
   const push = (params: ReaderParams, page: Page): void => {
     if (opening) return;
     opening = true;
-    // With its text at hand the Reader is drawn once. If the text fails to load, the Reader says so.
-    void Promise.allSettled([textParts.load(partOfPage(page))]).then(() => {
+    void preloadPage(page, selectReadingSettings(store.getState()).view).then(() => {
       opening = false;
       navigation.dispatch(StackActions.push('Reader', params));
     });

@@ -8,6 +8,7 @@ import {
   View,
   type ScrollViewInstance,
   type ScrollViewProps,
+  type TextStyle,
 } from 'react-native';
 import { boxParts } from '../../../device/mushafPages';
 import { IMAGE_WIDTH } from '../../../domain/quran/mushaf';
@@ -28,6 +29,9 @@ interface Props {
   current: boolean;
   layout: MushafLayout;
 }
+
+/** Under this width the frame's head has room for the surah alone. */
+const NARROW = 330;
 
 export function MushafPage({ page, current, layout }: Props): ReactElement {
   const styles = useStyles();
@@ -67,6 +71,14 @@ export function MushafPage({ page, current, layout }: Props): ReactElement {
     if (top) session.scrolledTo(top.verse);
   };
 
+  const narrow = layout.page.width < NARROW;
+  const juzAndHizb = i18n.t('reader:juzAndHizb', { juz: juzOf(first), hizb: hizbOf(first) });
+  const label = (text: string, style?: TextStyle): ReactElement => (
+    <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.label, style]}>
+      {text}
+    </Text>
+  );
+
   return (
     <ScrollView
       ref={scroller}
@@ -91,17 +103,11 @@ export function MushafPage({ page, current, layout }: Props): ReactElement {
       >
         <View style={styles.frame} />
         <View style={styles.head}>
-          <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.label, styles.surah]}>
-            {surahOf(first).name}
-          </Text>
-          <Text maxFontSizeMultiplier={1.2} style={styles.label}>
-            {i18n.t('reader:juzAndHizb', { juz: juzOf(first), hizb: hizbOf(first) })}
-          </Text>
+          {label(surahOf(first).name, styles.surah)}
+          {!narrow && label(juzAndHizb)}
         </View>
         <PageImage page={page} size={layout.image} boxes={boxes} live={rested} />
-        <Text maxFontSizeMultiplier={1.2} style={[styles.label, styles.foot]}>
-          {page}
-        </Text>
+        {label(narrow ? `${page} · ${juzAndHizb}` : String(page), styles.foot)}
         <CornerButtons page={page} />
       </Pressable>
     </ScrollView>

@@ -1,6 +1,6 @@
 // The mushaf view: page images, with the translation in a panel or beside them.
 import { memo, useMemo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Page } from '../../../domain/quran/pages';
 import { useAppSelector } from '../../../state/hooks';
 import { selectReadingSettings } from '../../../state/readingSettings';
@@ -22,13 +22,15 @@ interface LeafProps {
 const Leaf = memo(function Leaf({ first, current, layout }: LeafProps): ReactElement {
   const session = useSession();
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={session.tapOutside} style={styles.leaf}>
+    <View style={styles.leaf}>
+      {/* Beside the pages, not around them: iOS does not scroll a view inside one that is being pressed. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={session.tapOutside} style={styles.backdrop} />
       <MushafPage page={first} current={current} layout={layout} />
       {layout.kind === 'spread' && (
         <MushafPage page={(first + 1) as Page} current={current} layout={layout} />
       )}
       {layout.kind === 'beside' && <PageTranslation page={first} current={current} />}
-    </Pressable>
+    </View>
   );
 });
 
@@ -62,5 +64,6 @@ export function MushafView({ space, actions }: { space: Size; actions: FooterAct
 
 // The first page stands on the right, and the odd page of a spread.
 const styles = StyleSheet.create({
-  leaf: { flex: 1, flexDirection: 'row-reverse', justifyContent: 'center', cursor: 'auto' },
+  leaf: { flex: 1, flexDirection: 'row-reverse', justifyContent: 'center' },
+  backdrop: { ...StyleSheet.absoluteFill, cursor: 'auto' },
 });
