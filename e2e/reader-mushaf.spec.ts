@@ -1,4 +1,5 @@
 // The mushaf view: selecting verses, the translation's panel and column, the spread, zoom and the bars.
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { IMAGE_HEIGHT, IMAGE_WIDTH, type VerseBox } from '../src/domain/quran/mushaf';
@@ -172,6 +173,13 @@ test('a verse that starts mid-sentence has the one before it dimmed above', asyn
   await expect(context).not.toHaveCSS('color', ink);
 });
 
+test('a long context verse does not push the selected one out of the panel', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await openReader(page, '/kuran/22/6?prikaz=mushaf', 333);
+  await expect(page.getByTestId('context-22-5')).toBeAttached();
+  await expectSelected(page, 333, '22-6');
+});
+
 test('from 700 dp the translation stands beside the page, and either side selects on both', async ({
   page,
 }) => {
@@ -273,4 +281,23 @@ test('a tap outside the text hides the bars, and another shows them', async ({ p
     await expect(button(page, 'Sljedeća stranica')).toBeVisible({ timeout: 3000 });
   }).toPass({ timeout: 15_000 });
   await expectPage(page, 51);
+});
+
+test("a screen reader gets the page's verses in order, and their menu without a long press", async ({
+  page,
+}) => {
+  await openMushaf(page, 50);
+  const verses = page.getByRole('button', { name: /, \d+\. / });
+  await expect(verses).toHaveCount(9);
+  for (const [index, verse] of (await verses.all()).entries()) {
+    const name = await verse.getAttribute('aria-label');
+    expect(name).toContain(`Imran, ${index + 1}. ${sourceText('bosnian', `3-${index + 1}`)}`);
+  }
+
+  await verses.nth(6).press('Enter');
+  await expectSelected(page, 50, '3-7');
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  await button(page, 'Opcije ajeta').press('Enter');
+  await expect(page.getByTestId('action-bookmark')).toBeVisible();
 });

@@ -97,6 +97,9 @@ export async function scrollToTop(page: Page, target: Locator) {
     if (Math.abs(distance) > 20) await stroke(page, from, { ...from, y: from.y - travel }, 'rest');
     expect(Math.abs(distance)).toBeLessThanOrEqual(20);
   }).toPass({ intervals: [0], timeout: 60_000 });
+  // react-native-web reports the end of a scroll from a 100 ms timer, and timers fire in order.
+  await nextFrame(page);
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 150)));
 }
 
 const distanceFromTop = async (page: Page, target: Locator) =>

@@ -13,6 +13,8 @@ test.each([
   [1, 3, 'a capital after a comma'],
   [1, 7, 'a small letter after a comma'],
   [2, 3, 'a small letter after a semicolon'],
+  [20, 30, 'a name after no punctuation'],
+  [79, 39, 'a name after no punctuation'],
 ])('%d:%d carries on a sentence: %s', (surah, ayah) => {
   expect(continues(surah, ayah)).toBe(true);
 });

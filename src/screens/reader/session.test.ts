@@ -159,4 +159,28 @@ describe('with the recitation', () => {
     session.turnTo(3);
     expect([at(), places()[0], places('listen')]).toEqual(['read 3 2:6', '2:6', ['2:4']]);
   });
+
+  test('once it is closed, scrolling is reading again too', async () => {
+    const { session, run, places, play } = await visit(reading(2));
+    await play(2, 2);
+    await run((engine) => engine.close());
+    session.scrolledTo(verseAt(2, 5));
+    expect([places()[0], places('listen')]).toEqual(['2:5', ['2:2']]);
+  });
+
+  test('a verse without a recording leaves the user reading, whatever else is playing', async () => {
+    const { run, at, places, play } = await visit(reading(50));
+    await run((engine) => engine.recite(verseAt(2, 4)));
+    await play(3, 2);
+    hear(5);
+    expect([at(), places()]).toEqual(['read 50 3:1', ['3:1']]);
+  });
+
+  test("the player's jump to another surah keeps the earlier Listening place", async () => {
+    const { run, at, places, play } = await visit(reading(2));
+    await play(2, 4);
+    await run((engine) => engine.recite(verseAt(13, 1)));
+    hear(2);
+    expect([at(), places('listen')]).toEqual(['listen 249 13:2', ['13:2', '2:4']]);
+  });
 });
