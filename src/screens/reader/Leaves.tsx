@@ -53,6 +53,7 @@ export function Leaves({ pagesPerLeaf, width, renderLeaf }: Props): ReactElement
       index={index}
       width={width}
       locked={zoomed}
+      onSlide={session.slid}
       onTurn={(leaf) => session.turnTo(firstOf(leaf))}
       renderLeaf={(leaf, current) => renderLeaf(firstOf(leaf), current)}
     />

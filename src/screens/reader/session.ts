@@ -41,6 +41,10 @@ export interface Session {
   /** Does nothing past either end of the mushaf. */
   turnTo(page: number): void;
   turnBy(leaves: number, pagesPerLeaf: number): void;
+  /** The pager has moved. */
+  slid(): void;
+  /** Milliseconds since it last did. */
+  stillFor(): number;
   scrolledTo(verse: VerseId): void;
   select(verse: VerseId): void;
   /** A tap on a verse of the mushaf selects it, and a second one lets go. */
@@ -84,6 +88,7 @@ export function createSession(store: AppStore, first: Entry): Session {
   let awaited: VerseId | undefined;
   /** Where the reading stood when "play from here" took over. */
   let interrupted: Pick<SessionState, 'page' | 'placeId'> | undefined;
+  let slidAt = -Infinity;
   const tops = new Map<Page, VerseId>();
   const listeners = new Set<() => void>();
 
@@ -165,6 +170,8 @@ export function createSession(store: AppStore, first: Entry): Session {
     turnTo,
     turnBy: (leaves, pagesPerLeaf) =>
       turnTo(state.page - ((state.page - 1) % pagesPerLeaf) + leaves * pagesPerLeaf),
+    slid: () => void (slidAt = performance.now()),
+    stillFor: () => performance.now() - slidAt,
     scrolledTo(verse) {
       if (pageOf(verse) === state.page && verse !== state.verse) moveTo(verse);
     },

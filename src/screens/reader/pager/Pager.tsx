@@ -17,6 +17,7 @@ interface Props {
   /** Must not change: give the pager a new `key` instead. */
   width: number;
   locked: boolean;
+  onSlide(): void;
   onTurn(index: number): void;
   renderLeaf(index: number, current: boolean): ReactNode;
 }
@@ -24,7 +25,7 @@ interface Props {
 /** A leaf counts as turned this near its resting place, so that a peek at the next one is no turn. */
 const ARRIVED = 0.12;
 
-export function Pager({ count, index, width, locked, onTurn, renderLeaf }: Props): ReactElement {
+export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf }: Props): ReactElement {
   const scroller = useRef<ScrollViewInstance>(null);
   const offsetOf = (leaf: number): number => (count - 1 - leaf) * width;
   const [opening] = useState({ x: offsetOf(index), y: 0 });
@@ -46,6 +47,7 @@ export function Pager({ count, index, width, locked, onTurn, renderLeaf }: Props
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
     // A hidden or rotating view reports offsets that the user did not cause.
     if (Math.abs(layoutMeasurement.width - width) > 1) return;
+    onSlide();
     const position = count - 1 - contentOffset.x / width;
     const distance = Math.abs(position - showing.current!);
     if (distance * width < 1) setGlide(undefined);
