@@ -199,6 +199,19 @@ for (const view of ['text', 'mushaf'] as const) {
   });
 }
 
+test('a rotation while the search covers the Reader loses neither page nor verse', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/50', 50);
+  await scrollToVerse(page, '3-4');
+  await button(page, "Pretraži Kur'an").tap();
+  await expect(page.getByTestId('reader-page')).toBeHidden();
+  await page.setViewportSize(PHONE_ON_ITS_SIDE);
+  await nextFrame(page);
+  await button(page, 'Nazad').tap();
+  await expectPage(page, 50);
+  await expect(page.getByTestId('arabic-3-1')).toBeAttached();
+  await expectOnTop(page, '3-4');
+});
+
 test('2:255 stays in view through a larger font, no translation, and the mushaf', async ({ page }) => {
   await withSettings(page, { arabicSize: 24 });
   await openReader(page, '/kuran/stranica/42', 42);

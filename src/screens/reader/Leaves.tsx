@@ -55,7 +55,8 @@ export function Leaves({ pagesPerLeaf, width, renderLeaf }: Props): ReactElement
       locked={zoomed}
       onSlide={session.slid}
       onTurn={(leaf) => session.turnTo(firstOf(leaf))}
-      renderLeaf={(leaf, current) => renderLeaf(firstOf(leaf), current)}
+      // Under another screen nothing can be measured, so a page there must not grow.
+      renderLeaf={(leaf, current) => renderLeaf(firstOf(leaf), current && focused)}
     />
   );
 }

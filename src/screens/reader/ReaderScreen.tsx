@@ -1,5 +1,5 @@
 // Opens a session for the Reader's link, and connects it to the address, the recitation and the marks.
-import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useAppSelector, useAppStore } from '../../state/hooks';
 import {
@@ -23,10 +23,9 @@ const MARKS_DELAY_MS = 400;
 
 function Visit({ params, entry }: { params: ReaderParams; entry: Entry }): ReactElement {
   const store = useAppStore();
-  const navigation = useNavigation<NavigationProp<{ Reader: ReaderParams }, 'Reader'>>();
   const [session] = useState(() => createSession(store, entry));
   const focused = useIsFocused();
-  useAddress(session, params, entry);
+  const unlinkView = useAddress(session, params, entry);
 
   useEffect(() => {
     if (!focused) return;
@@ -49,9 +48,9 @@ function Visit({ params, entry }: { params: ReaderParams; entry: Entry }): React
   const onView = useCallback(
     (view: ReadingSettings['view']) => {
       store.dispatch(readingSettingsChanged({ view }));
-      if (linked) navigation.setParams({ prikaz: undefined });
+      if (linked) unlinkView();
     },
-    [store, navigation, linked],
+    [store, unlinkView, linked],
   );
 
   return (

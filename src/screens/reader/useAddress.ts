@@ -1,6 +1,6 @@
 // Keeps the session and the Reader's link in step, so that a reload stays put and a new link is followed.
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { showAddress } from '../../device/address';
 import { pageParams } from '../../ui/quran/readerLink';
 import type { ReaderParams } from '../../ui/routes';
@@ -10,46 +10,48 @@ import type { Session } from './session';
 /** New parameters re-render every navigator, so they wait for a pause in the turning. */
 const PARAMS_DELAY_MS = 1000;
 
-const addressOf = ({ scope, number, nacin }: ReaderParams): string => `${scope}/${number}/${nacin ?? ''}`;
+type Address = Omit<ReaderParams, 'prikaz'>;
 
-export function useAddress(session: Session, params: ReaderParams, entry: Entry): void {
+const same = (one: Address, other: Address): boolean =>
+  one.scope === other.scope && one.number === other.number && one.nacin === other.nacin;
+
+/** Returns a function that drops the link's `prikaz`, for when the user chooses a view. */
+export function useAddress(
+  session: Session,
+  { scope, number, nacin }: ReaderParams,
+  entry: Entry,
+): () => void {
   const navigation = useNavigation<NavigationProp<{ Reader: ReaderParams }, 'Reader'>>();
-  const address = addressOf(params);
-  const latest = useRef(address);
-  // Addresses that came from the session. They arrive back as parameters, perhaps a page turn late.
-  const echoes = useRef<string[]>([]);
+  const latest = useRef<Address>({ scope, number, nacin });
 
-  const follow = useEffectEvent(() => {
-    const echo = echoes.current.indexOf(address);
-    if (echo >= 0) return void echoes.current.splice(0, echo + 1);
-    latest.current = address;
-    session.enter(entry);
-  });
-  const opened = useRef(false);
   useEffect(() => {
-    if (opened.current) return follow();
-    opened.current = true;
     // The session already stands on its first entry. Saving that can follow the first frame.
     setTimeout(session.savePlace);
-  }, [address, session]);
+  }, [session]);
+
+  const follow = useEffectEvent((linked: Address) => {
+    if (same(linked, latest.current)) return;
+    latest.current = linked;
+    session.enter(entry);
+  });
+  useEffect(() => follow({ scope, number, nacin }), [scope, number, nacin]);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = session.subscribe(() => {
       const { placeId, page, mode } = session.getState();
       const next = { nacin: undefined, ...pageParams(page, mode) };
-      if (!placeId || addressOf(next) === latest.current) return;
-      latest.current = addressOf(next);
+      if (!placeId || same(next, latest.current)) return;
+      latest.current = next;
       if (navigation.isFocused()) showAddress(`/kuran/${next.scope}/${next.number}`, { nacin: next.nacin });
       clearTimeout(timer);
-      timer = setTimeout(() => {
-        echoes.current.push(addressOf(next));
-        navigation.setParams(next);
-      }, PARAMS_DELAY_MS);
+      timer = setTimeout(() => navigation.setParams(latest.current), PARAMS_DELAY_MS);
     });
     return () => {
       clearTimeout(timer);
       stop();
     };
   }, [navigation, session]);
+
+  return useCallback(() => navigation.setParams({ ...latest.current, prikaz: undefined }), [navigation]);
 }

@@ -78,6 +78,8 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
       contentContainerStyle={{ width: count * width }}
       scrollEventThrottle={16}
       onTouchStart={() => setGlide(undefined)}
+      // A pager that mounted under another screen could not scroll to its leaf until now.
+      onLayout={() => jumping.current && scroller.current?.scrollTo({ x: offsetOf(index), animated: false })}
       onScroll={onScroll}
       onMomentumScrollEnd={onScroll}
       testID="reader-pager"
