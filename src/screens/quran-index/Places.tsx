@@ -11,6 +11,7 @@ import { useOpenReader } from '../../ui/quran/useOpenReader';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useFocusedSelector } from '../../ui/useFocusedSelector';
 
 const MODES = ['read', 'listen'] as const;
 
@@ -20,7 +21,7 @@ export const Places = memo(function Places(): ReactElement {
   const dispatch = useAppDispatch();
   const { openAt } = useOpenReader();
   const mode = useAppSelector(selectMode);
-  const earlier = useAppSelector((state) => selectPlaces(state, mode)).slice(1);
+  const earlier = useFocusedSelector((state) => selectPlaces(state, mode)).slice(1);
   return (
     <View style={styles.places}>
       <Choice

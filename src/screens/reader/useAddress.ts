@@ -43,9 +43,11 @@ export function useAddress(
       const next = { nacin: undefined, ...pageParams(page, mode) };
       if (!placeId || same(next, latest.current)) return;
       latest.current = next;
-      if (navigation.isFocused()) showAddress(`/kuran/${next.scope}/${next.number}`, { nacin: next.nacin });
       clearTimeout(timer);
-      timer = setTimeout(() => navigation.setParams(latest.current), PARAMS_DELAY_MS);
+      timer = setTimeout(() => {
+        if (navigation.isFocused()) showAddress(`/kuran/${next.scope}/${next.number}`, { nacin: next.nacin });
+        timer = setTimeout(() => navigation.setParams(latest.current), PARAMS_DELAY_MS);
+      });
     });
     return () => {
       clearTimeout(timer);

@@ -35,7 +35,7 @@ export function themedStyles<const T extends Record<string, ViewStyle | TextStyl
 }
 
 /** The model's gradient, for verse bars and bands. Its middle is dark enough for white text. */
-export const gradientOf = ({ card, sheet, glow }: Palette): ViewStyle => ({
+export const gradientOf = ({ card, glow }: Palette): ViewStyle => ({
   backgroundColor: card,
-  backgroundImage: `linear-gradient(${sheet}, ${card} 62%, ${glow})`,
+  backgroundImage: `linear-gradient(${card} 55%, ${glow})`,
 });

@@ -60,7 +60,7 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
     }
   };
 
-  // The neighbours render after the current leaf has been painted, in slices that input can interrupt.
+  // The leaves hear of a turn, and new neighbours render, after the paint, in slices that input can interrupt.
   const settled = useDeferredValue(index, -Infinity);
   const leaves = [index + 2, index + 1, index, index - 1, index - 2].filter(
     (leaf) => leaf >= 0 && leaf < count,
@@ -87,10 +87,10 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
       {leaves.map((leaf) => (
         <View
           key={leaf}
-          {...(leaf !== index && neighbourProps)}
+          {...(leaf !== index && leaf !== settled && neighbourProps)}
           style={[styles.cell, snaps(leaf) && snapStyle, { left: offsetOf(leaf), width }]}
         >
-          {(leaf === index || Math.abs(leaf - settled) <= 1) && renderLeaf(leaf, leaf === index)}
+          {(leaf === index || Math.abs(leaf - settled) <= 1) && renderLeaf(leaf, leaf === settled)}
         </View>
       ))}
     </ScrollView>
