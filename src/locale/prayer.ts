@@ -1,5 +1,6 @@
 // Strings of the cities, the times, Home, the calendar and Settings.
 import { about } from './about';
+import { reminders } from './reminders';
 
 export const prayer = {
   about,
@@ -38,7 +39,7 @@ export const prayer = {
     allow: 'Dozvoli obavijesti',
     skip: 'Nastavi bez obavijesti',
     granted: 'Podsjetnike uključi u Više › Podsjetnici.',
-    unavailable: 'Podsjetnici rade samo u aplikaciji na telefonu.',
+    unavailable: reminders.access.unavailable,
   },
   home: { next: '{{name}} za', tomorrowAt: 'sutra u {{time}}', tonightAt: 'noćas u {{time}}' },
   note: {

@@ -1,16 +1,18 @@
 // Strings of the reminders, their notifications and the qibla.
+import { dhikr } from './dhikr';
+
 export const reminders = {
   title: 'Podsjetnici',
   others: 'Zikr i dnevni sadržaj',
   kinds: {
-    morning: 'Jutarnji zikr',
-    evening: 'Večernji zikr',
+    morning: dhikr.categories.morning,
+    evening: dhikr.categories.evening,
     bedtime: 'Pred spavanje',
     daily: 'Dnevni sadržaj',
     khatm: 'Hatma',
     hifz: 'Hifz',
   },
-  picks: { ayah: 'Ajet dana', hadith: 'Hadis dana', dua: 'Dova dana', dhikr: 'Zikr dana' },
+  picks: dhikr.daily,
   bodies: {
     morning: 'Vrijeme je za jutarnji zikr.',
     evening: 'Vrijeme je za večernji zikr.',

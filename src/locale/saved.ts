@@ -25,7 +25,7 @@ export const saved = {
   note: {
     label: 'Bilješka',
     edit: 'Uredi bilješku: {{verse}}',
-    empty: 'Još nemaš bilješki. Dugo pritisni ajet i odaberi „Napiši bilješku“.',
+    empty: 'Još nemaš bilješki. Dugo pritisni ajet i izaberi „Napiši bilješku“.',
     blank: 'Napiši nešto prije nego što sačuvaš bilješku.',
     tooLong: 'Bilješka može imati najviše {{limit}} znakova. Ovaj unos bi prešao granicu, pa nije dodan.',
     saved: 'Bilješka je sačuvana.',
@@ -47,7 +47,7 @@ export const saved = {
     find: 'Traži zbirku',
     noMatch: 'Nema zbirke s takvim nazivom.',
     none: 'Još nemaš zbirki. Napravi prvu, pa dugo pritisni ajet da ga sačuvaš u nju.',
-    empty: 'Zbirka je prazna. Dugo pritisni ajet i odaberi „Dodaj u zbirku“.',
+    empty: 'Zbirka je prazna. Dugo pritisni ajet i izaberi „Dodaj u zbirku“.',
     missing: 'Ova zbirka ne postoji ili je obrisana.',
     rename: 'Preimenuj',
     delete: 'Obriši zbirku',

@@ -118,7 +118,6 @@ export type ContentOf<Type extends ContentType> = ContentItem & { type: Type };
 export type Block = v.InferOutput<typeof blockSchema>;
 export type Passage = v.InferOutput<typeof passageSchema>;
 export type DuaCategory = (typeof duaCategories)[number];
-export type LessonSection = (typeof lessonSections)[number];
 
 export const passageRange = ({ surah, from, to }: Passage): VerseRange => ({
   first: verseAt(surah, from),

@@ -1,4 +1,4 @@
-import { countCharacters, exceeds } from './characters';
+import { countCharacters, exceeds, shortened } from './characters';
 
 const segmenter = new Intl.Segmenter('bs', { granularity: 'grapheme' });
 
@@ -25,4 +25,9 @@ test.each(['a', '🌙', '👩🏽‍❤️‍💋‍👨🏻'])('the limit holds
 
 test('one letter under a million marks is too long', () => {
   expect(exceeds(`a${'\u0301'.repeat(1_000_000)}`, 5000)).toBe(true);
+});
+
+test('shortening cuts between characters, and only past the limit', () => {
+  expect(shortened('🤲🏽🇧🇦صَ', 3)).toBe('🤲🏽🇧🇦صَ');
+  expect(shortened('🤲🏽🇧🇦صَ', 2)).toBe('🤲🏽🇧🇦…');
 });

@@ -11,3 +11,9 @@ export const countCharacters = (text: string): number => text.match(CHARACTER)?.
 /** Quick for a paste of any size, and not fooled by one letter under a million marks. */
 export const exceeds = (text: string, limit: number): boolean =>
   text.length > limit && (text.length > limit * MOST_UNITS_EACH || countCharacters(text) > limit);
+
+/** The text's first characters, with an ellipsis if there were more. */
+export function shortened(text: string, limit: number): string {
+  const characters = text.match(CHARACTER) ?? [];
+  return characters.length > limit ? `${characters.slice(0, limit).join('').trimEnd()}…` : text;
+}

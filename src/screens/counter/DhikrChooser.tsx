@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isSupplication } from '../../domain/dhikr/supplications';
+import { shortened } from '../../domain/text/characters';
 import { countedItem, counts, dhikrChosen, type CountedDhikr } from '../../state/counter';
 import { countedCustom, customDhikrs } from '../../state/customDhikrs';
 import { useAppDispatch, useRecord, useRecordIds } from '../../state/hooks';
@@ -10,6 +11,9 @@ import { WithCatalog } from '../../ui/content/WithCatalog';
 import { Dialog } from '../../ui/Dialog';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+
+/** In characters: about three lines. */
+const NAME_LIMIT = 80;
 
 interface Closing {
   onClose(): void;
@@ -22,7 +26,9 @@ function Option({ dhikr, onClose }: Closing & { dhikr: CountedDhikr }): ReactEle
     dispatch(dhikrChosen(dhikr));
     onClose();
   };
-  return <Row title={dhikr.name} detail={`${count}/${dhikr.target}`} onPress={choose} />;
+  return (
+    <Row title={shortened(dhikr.name, NAME_LIMIT)} detail={`${count}/${dhikr.target}`} onPress={choose} />
+  );
 }
 
 function CustomOption({ id, onClose }: Closing & { id: string }): ReactElement | null {

@@ -46,12 +46,16 @@ export function DhikrScreen(): ReactElement {
       <Card testID="open-counter" onPress={() => navigation.navigate('Counter')} style={styles.counter}>
         <Icon name="repeat-outline" size={32} />
         <View style={styles.texts}>
-          <Text size="label">{t('counter.title')}</Text>
+          <Text size="label" maxFontSizeMultiplier={1.5}>
+            {t('counter.title')}
+          </Text>
           <Text size="caption" tone="soft" numberOfLines={1}>
             {name}
           </Text>
         </View>
-        {record !== undefined && <Text size="title">{`${record?.count ?? 0}/${target}`}</Text>}
+        {record !== undefined && (
+          <Text size="title" maxFontSizeMultiplier={1.2}>{`${record?.count ?? 0}/${target}`}</Text>
+        )}
       </Card>
       <View>
         {duaCategories.map((category) => (

@@ -24,7 +24,7 @@ export function LetterCard({ letter }: { letter: Extract<Block, { kind: 'letter'
             <ArabicText size={32} maxFontSizeMultiplier={1.2} style={styles.glyph}>
               {letter.forms[form]}
             </ArabicText>
-            <Text size="caption" tone="soft" centered numberOfLines={1} adjustsFontSizeToFit>
+            <Text size="caption" tone="soft" centered numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t(`item.forms.${form}`)}
             </Text>
           </View>
