@@ -37,7 +37,6 @@ export const dhikr = {
   counter: {
     title: 'Brojač',
     tap: 'Dodirni za brojanje',
-    tapLabel: 'Broji: {{value}} od {{target}}',
     reached: 'Cilj je dostignut',
     progress: 'Napredak do cilja',
     choose: 'Izaberi zikr',

@@ -28,7 +28,6 @@ export function TapArea({ dhikr: { id, target } }: { dhikr: CountedDhikr }): Rea
     <View style={styles.area}>
       <Touchable
         testID="counter-tap"
-        aria-label={t('counter.tapLabel', { value: count, target })}
         aria-live="polite"
         onPress={() => void dispatch(countTap(id, signalEachRound))}
         style={[styles.button, reached && styles.reached]}

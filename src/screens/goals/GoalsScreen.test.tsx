@@ -32,7 +32,7 @@ test.each([
 
 test('a skipped page is named, and survives a change of the target', async () => {
   await openKhatm(1, [1, 3, 4]);
-  await press('Izmijeni cilj');
+  await press('Uredi cilj');
   await type('Stranica dnevno', ' 3 ');
   await press('Sačuvaj');
   expect(screen.getByTestId('goal-today')).toHaveTextContent('3/3');
@@ -43,7 +43,7 @@ test('a skipped page is named, and survives a change of the target', async () =>
 
 test('the place can be corrected', async () => {
   await openKhatm(1, [1]);
-  await press('Izmijeni cilj');
+  await press('Uredi cilj');
   await type('Stranica od koje nastavljaš', '50');
   await press('Sačuvaj');
   expect(screen.getByTestId('goal-place')).toHaveTextContent(/^Stranica 50 /);
@@ -60,7 +60,7 @@ test('deleting asks first, then removes the logs and switches the reminder off',
   const { store, storage } = await openKhatm(1, [1]);
   const logs = () => [...storage.data.keys()].filter((key) => key.startsWith('goalLogs/'));
   await act(async () => store.dispatch(setReminder('khatm', { enabled: true })));
-  await press('Izmijeni cilj');
+  await press('Uredi cilj');
   await press('Obriši hatmu');
   expect(logs()).toHaveLength(1);
   await fireEvent.press(screen.getByTestId('dialog-confirm'));

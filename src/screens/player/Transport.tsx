@@ -62,7 +62,7 @@ export function Transport({ item }: { item: AudioItem }): ReactElement {
     <Card>
       <View style={styles.line}>
         <View style={styles.titles}>
-          <Text size="title" testID="player-title">
+          <Text size="title" testID="player-title" maxFontSizeMultiplier={1.4}>
             {item.title}
           </Text>
           {caption ? <Text tone="soft">{caption}</Text> : null}

@@ -22,7 +22,7 @@ export const SurahRow = memo(function SurahRow({ surah, onOpen }: Props): ReactE
   return (
     <Touchable
       testID={`surah-${number}`}
-      aria-label={`${number}. ${name}, ${meaning}, ${length}, ${i18n.t(meccan ? 'search:meccan' : 'search:medinan')}`}
+      aria-label={`${number}. ${name}, ${surah.arabicName}, ${meaning}, ${length}, ${i18n.t(meccan ? 'search:meccan' : 'search:medinan')}`}
       onPress={() => onOpen(surah.first)}
       style={styles.row}
     >
