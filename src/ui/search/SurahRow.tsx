@@ -20,12 +20,7 @@ export const SurahRow = memo(function SurahRow({ surah, onOpen }: Props): ReactE
   const { number, name, meaning, meccan } = surah;
   const length = i18n.t('verses', { count: surah.length });
   return (
-    <Touchable
-      testID={`surah-${number}`}
-      aria-label={`${number}. ${name}, ${surah.arabicName}, ${meaning}, ${length}, ${i18n.t(meccan ? 'search:meccan' : 'search:medinan')}`}
-      onPress={() => onOpen(surah.first)}
-      style={styles.row}
-    >
+    <Touchable testID={`surah-${number}`} onPress={() => onOpen(surah.first)} style={styles.row}>
       <StarBadge number={number} />
       <View style={styles.texts}>
         <View style={styles.line}>
@@ -47,7 +42,9 @@ export const SurahRow = memo(function SurahRow({ surah, onOpen }: Props): ReactE
           </Text>
         </View>
       </View>
-      <OriginPictogram meccan={meccan} />
+      <View role="img" aria-label={i18n.t(meccan ? 'search:meccan' : 'search:medinan')}>
+        <OriginPictogram meccan={meccan} />
+      </View>
     </Touchable>
   );
 });
