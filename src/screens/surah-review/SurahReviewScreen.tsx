@@ -1,5 +1,5 @@
 // A whole surah in one scrolling list. Only the verses near the screen are drawn, and only their text is read.
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import {
@@ -24,8 +24,8 @@ import type { ScreenProps } from '../../ui/routes';
 import { contentStyles, Screen } from '../../ui/Screen';
 import { usePalette } from '../../ui/theme/theme';
 
-/** El-Fatiha's length, so that no surah draws more at first. */
-const FIRST_DRAWN = 7;
+/** The shortest surah's length, so that none draws more before its first frame. */
+const FIRST_DRAWN = 3;
 
 const renderVerse: ListRenderItem<VerseId> = ({ item }) => (
   <View testID={`review-${verseKey(item, '-')}`} style={styles.verse}>
@@ -41,7 +41,7 @@ function Basmala(): ReactElement {
 
 function Verses({ surah }: { surah: Surah }): ReactElement {
   // Rows without their text are short, and the list would draw dozens of them ahead of the first words.
-  const loaded = useVerseText(surah.first).value !== undefined;
+  const loaded = useDeferredValue(useVerseText(surah.first).value !== undefined, false);
   const verses = versesIn(surah);
   return (
     <FlatList
