@@ -1,9 +1,9 @@
 // A card that resumes something: an icon, what it resumes, and where that was left.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { TitleAndDetail } from './TitleAndDetail';
 
 interface Props {
   icon: IconName;
@@ -17,12 +17,7 @@ export function ContinueCard({ icon, title, detail, ...rest }: Props): ReactElem
   return (
     <Card {...rest} style={styles.card}>
       <Icon name={icon} size={28} />
-      <View style={styles.texts}>
-        <Text size="label">{title}</Text>
-        <Text size="caption" tone="soft">
-          {detail}
-        </Text>
-      </View>
+      <TitleAndDetail title={title} detail={detail} />
       <Icon name="chevron-forward" size={18} />
     </Card>
   );
@@ -30,5 +25,4 @@ export function ContinueCard({ icon, title, detail, ...rest }: Props): ReactElem
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 12 },
-  texts: { flex: 1, gap: 2 },
 });

@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { TitleAndDetail } from './TitleAndDetail';
 import { themedStyles } from './theme/theme';
 import { Touchable } from './Touchable';
 
@@ -23,14 +23,7 @@ export function Row({ title, detail, icon, leading, trailing, onPress, testID }:
     <View style={styles.row}>
       <Touchable onPress={onPress} testID={testID} style={styles.target}>
         {icon ? <Icon name={icon} size={24} /> : leading}
-        <View style={styles.texts}>
-          <Text size="label">{title}</Text>
-          {detail ? (
-            <Text size="caption" tone="soft">
-              {detail}
-            </Text>
-          ) : null}
-        </View>
+        <TitleAndDetail title={title} detail={detail} />
         {trailing === undefined && <Icon name="chevron-forward" size={18} />}
       </Touchable>
       {trailing}
@@ -41,5 +34,4 @@ export function Row({ title, detail, icon, leading, trailing, onPress, testID }:
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: palette.line },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 56, paddingVertical: 8 },
-  texts: { flex: 1, gap: 2 },
 }));

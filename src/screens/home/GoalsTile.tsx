@@ -10,7 +10,7 @@ import { useAppSelector } from '../../state/hooks';
 import { Card } from '../../ui/Card';
 import { ProgressRing } from '../../ui/goals/ProgressRing';
 import { Icon, type IconName } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { TitleAndDetail } from '../../ui/TitleAndDetail';
 import { useToday } from '../../ui/useToday';
 
 interface Line {
@@ -49,12 +49,7 @@ export function GoalsTile(): ReactElement | null {
         {lines.map(({ title, detail, share, icon }) => (
           <View key={title} style={styles.row}>
             <ProgressRing share={share} icon={icon} />
-            <View style={styles.texts}>
-              <Text size="label">{title}</Text>
-              <Text size="caption" tone="soft">
-                {detail}
-              </Text>
-            </View>
+            <TitleAndDetail title={title} detail={detail} />
           </View>
         ))}
       </View>
@@ -67,5 +62,4 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 12, paddingLeft: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   lines: { flex: 1, gap: 10 },
-  texts: { flex: 1, gap: 2 },
 });
