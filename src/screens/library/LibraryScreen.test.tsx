@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../app/testing/renderApp';
 import { lastSound } from '../../device/testing/audio';
 import { verseAt } from '../../domain/quran/verses';
+import { progressSaved } from '../../state/listening/progress';
 import { catalog, publish, talk } from '../../state/listening/testing/listening';
 import { reciteFrom } from '../../state/recitation';
 
@@ -32,4 +33,15 @@ test('the audio bar says when a surah has no recording', async () => {
   await screen.findByTestId('audio-a-1');
   await act(() => store.dispatch(reciteFrom(verseAt(3, 1))));
   expect(await screen.findByText('Za ovu suru još nema snimka učenja.')).toBeTruthy();
+});
+
+test('a finished series is played again from its very start', async () => {
+  const { store } = await renderApp('/slusaj/serijal/series');
+  await act(async () => {
+    for (const id of ['e1', 'e2', 'e3'])
+      store.dispatch(progressSaved({ id, positionSec: 1150, durationSec: 1200 }));
+  });
+  await fireEvent.press(await screen.findByText('Slušaj od početka'));
+  await screen.findByTestId('audio-bar');
+  expect(lastSound().source).toMatchObject({ uris: ['/audio/e1.mp3'], start: { offsetSec: 0 } });
 });

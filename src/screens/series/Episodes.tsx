@@ -5,7 +5,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useOffline } from '../../device/network';
 import type { Catalog, Series } from '../../domain/catalog/catalog';
 import { libraryOf } from '../../domain/playback/library';
-import { useAppSelector } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { player } from '../../state/listening/player';
 import { selectProgress } from '../../state/listening/progress';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -22,6 +23,9 @@ function Summary({ series }: { series: Series }): ReactElement {
   const { share, label } = useSeriesProgress(series);
   const next = useAppSelector((state) => episodeIds.find((id) => !selectProgress(state, id)?.completed));
   const begun = useAppSelector((state) => episodeIds.some((id) => selectProgress(state, id)));
+  const dispatch = useAppDispatch();
+  const resume = usePlayOrOpen(next ?? episodeIds[0]!);
+  const replay = (): void => void dispatch(player((engine) => engine.playFromStart(episodeIds[0]!)));
   return (
     <Card style={styles.summary}>
       <Text role="heading" size="title">
@@ -36,7 +40,7 @@ function Summary({ series }: { series: Series }): ReactElement {
         icon="play"
         label={t(begun && next ? 'continue' : 'series.begin')}
         testID="series-play"
-        onPress={usePlayOrOpen(next ?? episodeIds[0]!)}
+        onPress={next ? resume : replay}
       />
     </Card>
   );

@@ -107,3 +107,22 @@ test('a replaced recording streams, and its old download still plays offline', a
     expect(lastSound().source.uris).toEqual([offline ? 'file:///lecture/0.mp3' : '/audio/corrected.mp3']);
   }
 });
+
+test('a stream that loses the connection goes on from its download, and from the host once that is deleted', async () => {
+  const { store, now } = await openListening();
+  async function failAt(offsetSec: number) {
+    lastSound().reach(offsetSec);
+    lastSound().send({ type: 'failed' });
+    await settle();
+    expect(lastSound()).toMatchObject({ playing: true, spot: { offsetSec } });
+    expect(now().problem).toBeUndefined();
+    return lastSound().source.uris;
+  }
+  await store.dispatch(playItem('lecture'));
+  await store.dispatch(download(itemOf('lecture')));
+  network.offline = true;
+  expect(await failAt(40)).toEqual(['file:///lecture/0.mp3']);
+  network.offline = false;
+  await store.dispatch(deleteDownload('lecture'));
+  expect(await failAt(50)).toEqual(['/audio/lecture.mp3']);
+});

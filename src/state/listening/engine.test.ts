@@ -82,6 +82,14 @@ describe('a recitation', () => {
     expect(selectListening(store.getState()).queue.itemIds).toEqual(['b-2', 'b-36']);
   });
 
+  test('that is paused takes a newly chosen voice too, and stays paused', async () => {
+    const { store, run } = await openListening();
+    await store.dispatch(reciteFrom(verseAt(2, 9)));
+    await run((engine) => engine.pause());
+    await run((engine) => engine.chooseReciter('b'));
+    expect([file(), lastSound().playing]).toEqual(['/audio/b/002009.mp3', false]);
+  });
+
   test('that does not exist is reported, and what is playing goes on', async () => {
     const { store, now } = await playing('lecture');
     await store.dispatch(reciteFrom(verseAt(18, 1)));
@@ -167,6 +175,17 @@ describe('the queue', () => {
     await finish();
     expect(lastSound().playing ? file() : undefined).toBe(uri);
     expect(lastSound().source.start.offsetSec).toBe(0);
+  });
+
+  test.each([
+    [600, 600],
+    [1150, 0],
+  ])('runs into an episode that was left at %i s from %i s', async (left, from) => {
+    const { store, run } = await playing('e2');
+    await run((engine) => engine.seekTo(left));
+    await store.dispatch(playItem('e1'));
+    await finish();
+    expect([file(), lastSound().spot.offsetSec]).toEqual(['/audio/e2.mp3', from]);
   });
 
   test('plays the next item when the playing one is removed', async () => {

@@ -3,7 +3,7 @@ import { isOffline } from '../../device/network';
 import type { AudioItem } from '../../domain/catalog/catalog';
 import { tracksOf } from '../../domain/catalog/tracks';
 import { libraryOf, sequelsOf } from '../../domain/playback/library';
-import { resumePosition } from '../../domain/playback/progress';
+import { isNearEnd, resumePosition } from '../../domain/playback/progress';
 import {
   currentOf,
   jumpedTo,
@@ -71,15 +71,24 @@ const start =
     eject();
     const spot =
       from?.(item) ?? spotAt(tracksOf(item), resumePosition(selectProgress(getState(), id), durationSec));
-    const onStop = (cause: 'ended' | 'failed'): void => void dispatch(cause === 'ended' ? goOn() : giveUp());
+    const onStop = (cause: 'ended' | 'failed'): void =>
+      void dispatch(cause === 'ended' ? goOn() : recover(item, uris));
     session = dispatch(openSession({ item, uris, start: spot, follows, onStop }));
     if (!paused) session.play();
   };
 
-const giveUp = (): Command => async (dispatch) => {
-  eject();
-  dispatch(playerChanged({ problem: (await isOffline()) ? 'offline' : 'failed' }));
-};
+/** A sound whose download was finished or deleted while it was open goes on from where its files are now. */
+const recover =
+  (item: AudioItem, failedUris: string[]): Command =>
+  async (dispatch, getState) => {
+    const failed = session;
+    eject();
+    const [uris, offline] = await Promise.all([dispatch(locate(item)), isOffline()]);
+    if (session !== failed || selectNowPlaying(getState()).item?.id !== item.id) return;
+    if (uris && uris[0] !== failedUris[0])
+      return dispatch(start({ find: findItem(item.id), queued: true, follows: true }));
+    dispatch(playerChanged({ problem: offline ? 'offline' : 'failed' }));
+  };
 
 const goOn = (): Command => async (dispatch, getState) => {
   const { queue, repeat, sleep } = selectListening(getState());
@@ -95,7 +104,11 @@ const goOn = (): Command => async (dispatch, getState) => {
       follows: true,
       paused: sleep === 'itemEnd',
       // The Quran runs on from a surah's start, while a talk that was left half-way resumes.
-      from: (item) => (item.kind === 'recitation' ? START : undefined),
+      from: (item) =>
+        item.kind === 'recitation' ||
+        isNearEnd(selectProgress(getState(), item.id)?.positionSec ?? 0, item.durationSec)
+          ? START
+          : undefined,
     }),
   );
 };
@@ -106,10 +119,16 @@ export const playItem =
   (dispatch, getState) =>
     dispatch(selectSession(getState())?.item.id === id ? play() : start({ find: findItem(id) }));
 
+export const playFromStart = (id: string): Command => start({ find: findItem(id), from: () => START });
+
 export const playQueued = (id: string): Command => start({ find: findItem(id), queued: true });
 
-export const recite = (verse: VerseId): Command =>
-  start({ find: findRecitation(surahOf(verse).number), from: (item) => spotOfVerse(tracksOf(item), verse) });
+export const recite = (verse: VerseId, paused: boolean = false): Command =>
+  start({
+    paused,
+    find: findRecitation(surahOf(verse).number),
+    from: (item) => spotOfVerse(tracksOf(item), verse),
+  });
 
 export const play = (): Command => async (dispatch, getState) => {
   const open = selectSession(getState());
@@ -170,7 +189,7 @@ export const chooseReciter =
   async (dispatch, getState) => {
     dispatch(listeningChanged({ reciterId }));
     const { verse, status } = selectNowPlaying(getState());
-    if (verse && status !== 'paused') await dispatch(recite(verse));
+    if (verse && selectSession(getState())) await dispatch(recite(verse, status === 'paused'));
   };
 
 /** Stops, and hides the audio bar. The queue and the position stay. */
