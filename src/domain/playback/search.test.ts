@@ -17,6 +17,13 @@ test.each([
   ['dzinn', 72],
   ['kurejs', 106],
   ['jasin', 36],
+  ['Yaseen', 36],
+  ['al-baqarah', 2],
+  ['krava', 2],
+  ['البقرة', 2],
+  ['2:255', 2],
+  ['sura ihlas', 112],
+  ['bekatre', 2],
 ])('“%s” finds surah %i alone', (query, surah) => {
   expect(searchShelf(recitations, query).map((item) => item.surah)).toEqual([surah]);
 });
