@@ -45,6 +45,7 @@ export const saved = {
     create: 'Napravi',
     createWithVerse: 'Napravi i dodaj ajet',
     find: 'Traži zbirku',
+    more: 'Prikaži još',
     noMatch: 'Nema zbirke s takvim nazivom.',
     none: 'Još nemaš zbirki. Napravi prvu, pa dugo pritisni ajet da ga sačuvaš u nju.',
     empty: 'Zbirka je prazna. Dugo pritisni ajet i izaberi „Dodaj u zbirku“.',

@@ -11,18 +11,22 @@ import { Icon } from '../Icon';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
+import { TitleAndDetail } from '../TitleAndDetail';
 import { Touchable } from '../Touchable';
 import { useCollections } from './useCollections';
 import { useNameForm } from './useNameForm';
 
 /** With more collections than this, a search box narrows them. */
 const FEW = 8;
+/** The dialog scrolls by itself, so it cannot hold a list that draws only what is in sight. */
+const AT_ONCE = 20;
 
 export function CollectionPicker({ verse }: { verse: VerseId }): ReactElement {
   const { t } = useTranslation(['saved', 'common']);
   const all = useCollections();
   const [creating, setCreating] = useState(false);
   const [query, setQuery] = useState('');
+  const [drawn, setDrawn] = useState(AT_ONCE);
   if (!all) return <Text centered>{t('common:loading')}</Text>;
   if (creating || all.length === 0)
     return <NewCollection verse={verse} onCreated={() => setCreating(false)} />;
@@ -42,10 +46,13 @@ export function CollectionPicker({ verse }: { verse: VerseId }): ReactElement {
       {all.length > FEW && <SearchField label={t('collection.find')} value={query} onChangeText={setQuery} />}
       {found.length === 0 && <Text centered>{t('collection.noMatch')}</Text>}
       <View>
-        {found.map((collection) => (
+        {found.slice(0, drawn).map((collection) => (
           <Option key={collection.id} {...collection} verse={verse} />
         ))}
       </View>
+      {found.length > drawn && (
+        <Button label={t('collection.more')} onPress={() => setDrawn(drawn + AT_ONCE)} />
+      )}
     </>
   );
 }
@@ -82,17 +89,11 @@ const Option = memo(function Option({
       style={styles.option}
     >
       <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} />
-      <Text size="label" style={styles.name}>
-        {name}
-      </Text>
-      <Text size="caption" tone="soft">
-        {t('verses', { count: verses.length })}
-      </Text>
+      <TitleAndDetail title={name} detail={t('verses', { count: verses.length })} />
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6 },
-  name: { flex: 1 },
 });

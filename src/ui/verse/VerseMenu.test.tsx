@@ -107,6 +107,16 @@ describe('a collection', () => {
     expect(selectCollections(store.getState())).toMatchObject([{ name: 'Sabr 🌙', verses: [] }]);
   });
 
+  test('of 200, twenty are drawn at a time, and any can be found', async () => {
+    await openMenu(KURSI, ...Array.from({ length: 200 }, (_, index) => createCollection(`Zbirka ${index}.`)));
+    await press('Dodaj u zbirku');
+    expect(await screen.findAllByText(/^Zbirka \d/)).toHaveLength(20);
+    await fireEvent.press(screen.getByText('Prikaži još'));
+    expect(screen.getAllByText(/^Zbirka \d/)).toHaveLength(40);
+    await type('Traži zbirku', 'zbirka 101');
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/Zbirka 101/);
+  });
+
   test('is found among many without diacritics, or by an emoji', async () => {
     await openMenu(KURSI, ...[...'12345678', 'Za kuću', '🌙'].map((name) => createCollection(name)));
     await press('Dodaj u zbirku');
