@@ -246,3 +246,16 @@ test('Settings clears the downloads', async ({ page }) => {
   await expect(page.getByTestId('clear-downloads')).toBeDisabled();
   await expect.poll(() => page.evaluate(() => caches.has('audio/test-ilahija'))).toBe(false);
 });
+
+test('a library that was first opened offline fills when the connection returns', async ({
+  page,
+  context,
+}) => {
+  await context.route('**/catalog/version', (route) => route.abort(), { times: 1 });
+  await page.goto('/slusaj');
+  await page.getByTestId('refresh-content').waitFor();
+  await context.setOffline(true);
+  await expect(page.getByText(/^Potreban je internet/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByTestId('audio-test-low-1')).toBeVisible();
+});

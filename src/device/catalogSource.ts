@@ -56,8 +56,11 @@ export async function readLocalCatalog(): Promise<CatalogCopy> {
   return { ...copy, catalog: withBundledTexts(copy.catalog, await readBundledTexts()) };
 }
 
-/** Fetches and stores the host's catalog, if it is newer than a version. */
-export async function downloadCatalog(host: string, newerThan: number): Promise<CatalogCopy | undefined> {
+/** Fetches and stores the host's catalog, if it is newer than a version that may still be being read. */
+export async function downloadCatalog(
+  host: string,
+  newerThan: Promise<number>,
+): Promise<CatalogCopy | undefined> {
   const fetched = await fetchNewerCatalog(host, newerThan);
   if (!fetched) return undefined;
   const edition = { ...fetched, host, bundleDigest, fetchedAt: new Date().toISOString() };

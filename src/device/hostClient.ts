@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { catalogSchema, MAX_CATALOG_BYTES, versionSchema, type Catalog } from '../domain/catalog/catalog';
 import { isNewer } from '../domain/catalog/edition';
 
-export const REFRESH_TIMEOUT_MS = 15_000;
+const REFRESH_TIMEOUT_MS = 15_000;
 
 async function fetchJson(url: string, signal: AbortSignal): Promise<unknown> {
   const response = await fetch(url, { signal, credentials: 'omit' });
@@ -25,13 +25,17 @@ async function fetchJson(url: string, signal: AbortSignal): Promise<unknown> {
 /** Undefined if the host has nothing newer. Rejects on a timeout, an error, and malformed or oversized data. */
 export async function fetchNewerCatalog(
   host: string,
-  than: number,
+  than: Promise<number>,
 ): Promise<{ version: number; catalog: Catalog } | undefined> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REFRESH_TIMEOUT_MS);
   try {
-    const { version } = v.parse(versionSchema, await fetchJson(`${host}/catalog/version`, controller.signal));
-    if (!isNewer(version, than)) return undefined;
+    const [answer, known] = await Promise.all([
+      fetchJson(`${host}/catalog/version`, controller.signal),
+      than,
+    ]);
+    const { version } = v.parse(versionSchema, answer);
+    if (!isNewer(version, known)) return undefined;
     const data = await fetchJson(`${host}/catalog/${version}`, controller.signal);
     return { version, catalog: v.parse(catalogSchema, data, { abortEarly: true }) };
   } catch (error) {

@@ -62,7 +62,7 @@ export const refreshCatalog = (): AppThunk<Promise<RefreshOutcome>> => async (di
   if (running) return running;
 
   async function refresh(host: string): Promise<RefreshOutcome> {
-    const { version } = await dispatch(readCatalog());
+    const version = dispatch(readCatalog()).then((local) => local.version);
     const copy = await downloadCatalog(host, version);
     if (copy) dispatch(changed({ copy }));
     return copy ? 'updated' : 'current';
