@@ -101,3 +101,29 @@ test('on a small phone the session keeps the sounding verse in view', async ({ p
   await button(page, 'Pusti').tap();
   await expect(page.getByTestId('memorize-2-5')).toBeInViewport({ ratio: 0.5, timeout: 60_000 });
 });
+
+test.describe('in Sarajevo', () => {
+  test.use({ timezoneId: 'Europe/Sarajevo', reducedMotion: 'reduce' });
+
+  test('days and streaks hold across both changes of the clock', async ({ page }) => {
+    await page.clock.setFixedTime('2027-03-27T12:00+01:00');
+    await startGoal(page, 'hifz', '1');
+    for (const [now, today, streak] of [
+      // 28 March has 23 hours, and 31 October has 25.
+      ['2027-03-27T23:50+01:00', '1/1', '1'],
+      ['2027-03-28T00:10+01:00', '1/1', '2'],
+      ['2027-03-29T00:05+02:00', '1/1', '3'],
+      ['2027-10-30T00:10+02:00', '1/1', '1'],
+      ['2027-10-31T00:10+02:00', '1/1', '2'],
+      ['2027-10-31T23:50+01:00', '2/1', '2'],
+      ['2027-11-01T23:50+01:00', '1/1', '3'],
+    ]) {
+      await page.clock.setFixedTime(now);
+      await button(page, 'Uči napamet').tap();
+      await page.getByRole('tab', { name: 'Označi' }).tap();
+      await button(page, 'Označi kao naučeno').tap();
+      await expect(page.getByTestId('hifz-today'), now).toHaveText(today);
+      await expect(page.getByTestId('hifz-streak'), now).toHaveText(streak);
+    }
+  });
+});
