@@ -1,9 +1,8 @@
 // Tabs sunk behind the sheet so that only their domes show; the active one merges with it.
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
-import { mix } from './theme/color';
-import { CONTENT_WIDTH, themedStyles } from './theme/theme';
+import { CONTENT_WIDTH, themedStyles, TOUCH } from './theme/theme';
 import { Touchable } from './Touchable';
 
 interface Props<T> {
@@ -12,8 +11,12 @@ interface Props<T> {
   onChange(value: T): void;
 }
 
+/** The outer tabs stand on the sheet's round corners, and would leave a gap there. */
+const SUNK = 6;
+
 export function FolderTabs<T>({ tabs, value, onChange }: Props<T>): ReactElement {
   const styles = useStyles();
+  const crowded = useWindowDimensions().width / tabs.length < 90;
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map((tab) => (
@@ -30,7 +33,7 @@ export function FolderTabs<T>({ tabs, value, onChange }: Props<T>): ReactElement
             centered
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={crowded ? 1.1 : 1.3}
             style={[tabs.length > 2 && styles.tight, tab.value !== value && styles.inactiveLabel]}
           >
             {tab.label}
@@ -49,18 +52,21 @@ const useStyles = themedStyles((palette) => ({
     width: '100%',
     maxWidth: CONTENT_WIDTH,
     gap: 4,
+    marginBottom: -SUNK,
     paddingHorizontal: 22,
   },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
     maxWidth: 130,
+    minHeight: TOUCH + SUNK,
+    paddingBottom: SUNK,
     paddingHorizontal: 4,
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
-    backgroundColor: mix(palette.sheet, '#ffffff', 0.66),
+    backgroundColor: palette.folder,
   },
   active: { backgroundColor: palette.sheet },
-  inactiveLabel: { color: palette.onChosen },
+  inactiveLabel: { color: palette.onFolder },
   tight: { fontSize: 13 },
 }));

@@ -32,18 +32,22 @@ export function GoalCard({ kind, tally: stored, onEdit, children }: Props): Reac
         </Text>
         <Button label={t('edit')} aria-label={t(`${kind}.edit`)} testID={`${id}-edit`} onPress={onEdit} />
       </View>
-      <View style={styles.spread}>
-        <View accessible>
-          <Text size="caption" tone="soft">
+      <View style={styles.figures}>
+        <View accessible style={styles.figure}>
+          <Text size="caption" tone="soft" maxFontSizeMultiplier={1.4}>
             {t(`${kind}.today`)}
           </Text>
-          <Text size="display" testID={`${id}-today`}>{`${tally.amount}/${tally.target}`}</Text>
+          <Text
+            size="display"
+            maxFontSizeMultiplier={1.1}
+            testID={`${id}-today`}
+          >{`${tally.amount}/${tally.target}`}</Text>
         </View>
-        <View accessible style={styles.streak}>
-          <Text size="caption" tone="soft">
+        <View accessible style={[styles.figure, styles.streak]}>
+          <Text size="caption" tone="soft" maxFontSizeMultiplier={1.4}>
             {t('streak')}
           </Text>
-          <Text size="display" testID={`${id}-streak`}>
+          <Text size="display" maxFontSizeMultiplier={1.1} testID={`${id}-streak`}>
             {streakOf(tally)}
           </Text>
         </View>
@@ -52,7 +56,9 @@ export function GoalCard({ kind, tally: stored, onEdit, children }: Props): Reac
       {isMet(tally) && (
         <View style={styles.met}>
           <Icon name="checkmark-circle" size={20} />
-          <Text size="caption">{t('met')}</Text>
+          <Text size="caption" style={styles.figure}>
+            {t('met')}
+          </Text>
         </View>
       )}
       {children}
@@ -69,6 +75,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
+  figures: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: 8 },
+  figure: { flexShrink: 1 },
   streak: { alignItems: 'flex-end' },
   met: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

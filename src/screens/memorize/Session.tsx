@@ -1,7 +1,7 @@
 // The four steps over one portion. The step is saved with the goal, so the session resumes at it.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { portionOf, REPEATS, STEPS, type Hifz, type Step } from '../../domain/goals/hifz';
 import { markLearned, sessionChanged } from '../../state/goals';
 import { useAppDispatch } from '../../state/hooks';
@@ -9,7 +9,6 @@ import { Button } from '../../ui/Button';
 import { FolderTabs } from '../../ui/FolderTabs';
 import { rangeLabel } from '../../ui/goals/labels';
 import { KeepAwake } from '../../ui/KeepAwake';
-import { Notice } from '../../ui/Notice';
 import { contentStyles, Screen } from '../../ui/Screen';
 import { Setting } from '../../ui/Setting';
 import { Slider } from '../../ui/Slider';
@@ -21,6 +20,7 @@ import { useDrill } from './useDrill';
 export function Session({ hifz, onLearned }: { hifz: Hifz; onLearned(): void }): ReactElement {
   const { t } = useTranslation('goals');
   const dispatch = useAppDispatch();
+  const { fontScale } = useWindowDimensions();
   const { step, repeats } = hifz;
   const range = portionOf(hifz);
   const times = step === 'listen' ? repeats : 1;
@@ -57,12 +57,14 @@ export function Session({ hifz, onLearned }: { hifz: Hifz; onLearned(): void }):
       {next && (
         <View style={[contentStyles.column, styles.footer]}>
           {drill.silence && (
-            <Notice icon="volume-mute-outline" message={t(`session.silence.${drill.silence}`)} />
+            <Text role="alert" size="caption" tone="warning" centered maxFontSizeMultiplier={1.4}>
+              {t(`session.silence.${drill.silence}`)}
+            </Text>
           )}
           <View style={styles.buttons}>
             {step !== 'recall' && (
               <Button
-                icon={drill.playing ? 'stop' : 'play'}
+                icon={fontScale > 1.3 ? undefined : drill.playing ? 'stop' : 'play'}
                 label={t(drill.playing ? 'session.stop' : 'session.play')}
                 onPress={drill.playing ? drill.stop : drill.play}
                 style={styles.button}
@@ -78,6 +80,6 @@ export function Session({ hifz, onLearned }: { hifz: Hifz; onLearned(): void }):
 
 const styles = StyleSheet.create({
   footer: { gap: 8, paddingVertical: 10 },
-  buttons: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: 8 },
+  button: { flex: 1, paddingHorizontal: 4 },
 });

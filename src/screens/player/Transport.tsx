@@ -32,7 +32,7 @@ function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
       testID={`player-${name}`}
       onPress={() => dispatch(player((engine) => engine.seekBy(direction * SKIP_SEC)))}
     >
-      <Text size="label" centered maxFontSizeMultiplier={1.3}>
+      <Text size="label" centered maxFontSizeMultiplier={1.2}>
         {`${direction > 0 ? '+' : '−'}${SKIP_SEC} s`}
       </Text>
     </Touchable>
@@ -65,7 +65,11 @@ export function Transport({ item }: { item: AudioItem }): ReactElement {
           <Text size="title" testID="player-title" maxFontSizeMultiplier={1.4}>
             {item.title}
           </Text>
-          {caption ? <Text tone="soft">{caption}</Text> : null}
+          {caption ? (
+            <Text tone="soft" maxFontSizeMultiplier={1.4}>
+              {caption}
+            </Text>
+          ) : null}
         </View>
         <FavouriteButton refType="audio" refId={item.id} title={item.title} />
         {item.downloadable && <DownloadButton item={item} />}
@@ -74,7 +78,7 @@ export function Transport({ item }: { item: AudioItem }): ReactElement {
       <View style={styles.line}>
         <StepButton direction={-1} />
         <SkipButton direction={-1} />
-        <PlayButton size={64} />
+        <PlayButton size={56} />
         <SkipButton direction={1} />
         <StepButton direction={1} />
       </View>

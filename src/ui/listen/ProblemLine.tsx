@@ -18,11 +18,13 @@ export function ProblemLine(): ReactElement | null {
   return (
     <View role="alert" style={styles.line}>
       <Icon name={problem === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'} color={warning} />
-      <Text testID="player-problem" style={styles.message}>
+      <Text testID="player-problem" maxFontSizeMultiplier={1.4} style={styles.message}>
         {t(`problems.${problem}`)}
       </Text>
       <Touchable onPress={() => dispatch(playerChanged({ problem: undefined }))} style={styles.dismiss}>
-        <Text size="label">{t('common:understood')}</Text>
+        <Text size="label" maxFontSizeMultiplier={1.4}>
+          {t('common:understood')}
+        </Text>
       </Touchable>
     </View>
   );

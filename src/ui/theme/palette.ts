@@ -24,6 +24,9 @@ export interface Palette {
   /** Whatever is chosen or primary, with `onChosen` for its text. */
   chosen: string;
   onChosen: string;
+  /** An inactive folder tab, with `onFolder` for its text. */
+  folder: string;
+  onFolder: string;
   paper: string;
   /** Behind the verse list. */
   list: string;
@@ -66,6 +69,10 @@ export function createPalette(preset: string, tone: Tone): Palette {
     warning: withContrast('#ffd98a', WHITE, card, 4.55),
     chosen: dark ? mix(preset, WHITE, 0.72) : WHITE,
     onChosen: well,
+    folder: dark
+      ? withContrast(mix(accent, text, 0.14), NIGHT, text, 4.55)
+      : withContrast(mix(preset, WHITE, 0.55), WHITE, well, 4.55),
+    onFolder: dark ? text : well,
     paper,
     list,
     frame: mix(paper, preset, dark ? 0.55 : 0.32),

@@ -23,7 +23,13 @@ export function UndoBar({ message, onUndo, onClose }: Props): ReactElement {
   };
   return (
     <View style={styles.bar}>
-      <Text role="status" aria-live="polite" size="caption" style={styles.message}>
+      <Text
+        role="status"
+        aria-live="polite"
+        size="caption"
+        maxFontSizeMultiplier={1.4}
+        style={styles.message}
+      >
         {message}
       </Text>
       <Button primary label={t('undo')} onPress={undo} />
