@@ -2,7 +2,7 @@
 import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { model } from 'geomagnetism';
 import { Platform } from 'react-native';
-import type { Position } from '../domain/prayer/solar';
+import type { Position } from '../domain/prayer/position';
 import {
   readCompass,
   SAMPLE_WINDOW,

@@ -1,6 +1,6 @@
 // Asks once where the device is. The position is neither saved nor sent.
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
-import type { Position } from '../domain/prayer/solar';
+import type { Position } from '../domain/prayer/position';
 
 export type Located = Position | 'denied' | 'failed';
 

@@ -4,6 +4,7 @@ import { addDays, localDay, localMoment } from '../domain/calendar/days';
 import { dayIn } from '../domain/calendar/zones';
 import type { Catalog } from '../domain/catalog/catalog';
 import { pickTypes, type DailyPick } from '../domain/dhikr/picks';
+import { shortened } from '../domain/text/characters';
 import { SNAPSHOT_VERSION, type ShownPicks, type Snapshot } from '../domain/widgets/snapshot';
 import { weekFrom, type Week } from '../domain/widgets/week';
 import { i18n } from '../locale/i18n';
@@ -27,11 +28,6 @@ const picksOf = lruMemoize((day: string, ids?: DailyPick['ids'], catalog?: Catal
   }),
 }));
 
-function shorten(name: string): string {
-  const letters = [...name.replace(/\s+/g, ' ')];
-  return letters.slice(0, NAME_LENGTH).join('') + (letters.length > NAME_LENGTH ? '…' : '');
-}
-
 /** Waits for the saved state, since its defaults would blank the widgets. */
 export async function takeSnapshot(store: AppStore): Promise<Snapshot> {
   await whenState(store, (state) => selectPrayerSettingsLoaded(state) && selectCounterLoaded(state));
@@ -47,6 +43,6 @@ export async function takeSnapshot(store: AppStore): Promise<Snapshot> {
     week: setup ? weekOf(setup, dayIn(Date.now(), setup.city.tz)) : NO_WEEK,
     notice: i18n.t(setup ? 'widgets:openApp' : 'widgets:chooseCity'),
     picks: picksOf(today, selectDailyPicks(state, today), selectCatalog(state)),
-    counter: { id, name: shorten(name), target, count, merged },
+    counter: { id, name: shortened(name.replace(/\s+/g, ' '), NAME_LENGTH), target, count, merged },
   };
 }

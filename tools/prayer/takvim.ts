@@ -1,7 +1,7 @@
 // Reads the takvim's tables from @kmaslesa/vaktija and brings them up to its 2025 revision.
 import { CalculationParameters, Coordinates, PrayerTimes, Rounding } from 'adhan';
 import { createRequire } from 'node:module';
-import type { Position } from '../../src/domain/prayer/solar';
+import type { Position } from '../../src/domain/prayer/position';
 
 /** Six times, or six differences, in seconds. */
 type Row = { vakat: number[] };

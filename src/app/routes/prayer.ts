@@ -12,7 +12,7 @@ export const prayerRoutes: Routes = {
   PrayerTimes: {
     path: 'vaktija',
     component: onDemand(
-      async () => (await import('../../screens/prayerTimes/PrayerTimesScreen')).PrayerTimesScreen,
+      async () => (await import('../../screens/prayer-times/PrayerTimesScreen')).PrayerTimesScreen,
     ),
   },
   Calendar: {

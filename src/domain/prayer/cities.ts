@@ -1,7 +1,7 @@
 // The bundled cities.
 import cities from '../../../generated/prayer/cities.json';
 import type { COUNTRIES } from '../../locale/countries';
-import type { Position } from './solar';
+import type { Position } from './position';
 
 export interface City extends Position {
   /** Saved on the device, so it never changes. */

@@ -2,11 +2,10 @@
 import { COUNTRIES } from '../../locale/countries';
 import { foldLatin } from '../text/fold';
 import { CITIES, type City } from './cities';
-import { toRadians, type Position } from './solar';
+import { distanceKm, type Position } from './position';
 
 /** Beyond this the nearest city's times can be two minutes or more off. */
 export const FAR_KM = 40;
-const EARTH_RADIUS_KM = 6371;
 
 const fold = (text: string): string =>
   foldLatin(text).replace(/ø/g, 'o').replace(/ı/g, 'i').replace(/æ/g, 'ae').replace(/ß/g, 'ss');
@@ -47,15 +46,6 @@ export function searchCities(query: string): readonly City[] {
   ];
   const all = (entries ??= CITIES.map(toEntry));
   return [...new Set(tests.flatMap((test) => all.filter(test)))].map(({ city }) => city);
-}
-
-function distanceKm(from: Position, to: Position): number {
-  const haversine =
-    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(toRadians(from.lat)) *
-      Math.cos(toRadians(to.lat)) *
-      Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
 
 export const nearestCity = (position: Position): { city: City; km: number } =>

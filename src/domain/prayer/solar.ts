@@ -1,12 +1,8 @@
 // A day's times from the sun's position alone.
 import { CalculationParameters, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
 import { daysBetween, localMoment, MINUTE, type IsoDay } from '../calendar/days';
+import { toRadians, type Position } from './position';
 import { perPrayer, type Method, type Prayer } from './prayers';
-
-export interface Position {
-  lat: number;
-  lon: number;
-}
 
 export interface Moment {
   /** Milliseconds since the epoch, on a whole minute. */
@@ -22,8 +18,6 @@ const STAND_IN_LATITUDE = 45;
 const UNREACHED = 90;
 /** When the sun passes an angle by less than this, adhan's time for it can be hours off. */
 const GRAZING_DEGREES = 0.25;
-
-export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 /** How many degrees the sun sinks below the horizon, by the Astronomical Almanac's short formula. */
 function nightDepth(latitude: number, day: IsoDay): number {

@@ -2,7 +2,8 @@
 import { i18n } from '../../locale/i18n';
 import { addDays, daysFrom, MINUTE, utcMidnight, type IsoDay } from '../calendar/days';
 import { formatDayAndMonth } from '../calendar/format';
-import { clockIn, dayIn } from '../calendar/zones';
+import { dayIn } from '../calendar/zones';
+import { timeLabel } from '../prayer/timeLabel';
 import { timesAfter, timesOn, type PrayerSetup, type PrayerTime } from '../prayer/times';
 
 const DAYS = 7;
@@ -48,10 +49,10 @@ function startOfDay(day: IsoDay, timeZone: string): number {
 
 export function weekFrom(setup: PrayerSetup, first: IsoDay): Week {
   const { name, tz } = setup.city;
-  const shown = ({ prayer, at, estimated }: PrayerTime): ShownTime => ({
-    name: i18n.t(`prayer:names.${prayer}`),
-    clock: (estimated ? '≈' : '') + clockIn(at, tz),
-    at,
+  const shown = (time: PrayerTime): ShownTime => ({
+    name: i18n.t(`prayer:names.${time.prayer}`),
+    clock: timeLabel(time, tz),
+    at: time.at,
   });
   const dates = daysFrom(first, DAYS);
   const upcoming = timesAfter(setup, startOfDay(first, tz), DAYS + 2).map(shown);

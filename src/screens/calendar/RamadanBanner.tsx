@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import type { IsoDay } from '../../domain/calendar/days';
 import { formatDayAndMonth, formatWeekday } from '../../domain/calendar/format';
 import { hijriOf } from '../../domain/calendar/hijri';
+import { timeLabel } from '../../domain/prayer/timeLabel';
 import { timesOn, type PrayerSetup } from '../../domain/prayer/times';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { timeLabel } from '../../ui/prayer/timeLabel';
 import { TimesNote } from '../../ui/prayer/TimesNote';
 import { Text } from '../../ui/Text';
+import { TitleAndDetail } from '../../ui/TitleAndDetail';
 
 interface Props {
   setup: PrayerSetup;
@@ -27,12 +28,10 @@ export function RamadanBanner({ setup, day, correction }: Props): ReactElement {
     <Card testID="ramadan-banner" onPress={() => navigation.navigate('Ramadan')}>
       <View style={styles.heading}>
         <Icon name="moon-outline" size={24} />
-        <View style={styles.grow}>
-          <Text size="label">{t('day', { day: hijriOf(day, correction).day })}</Text>
-          <Text size="caption" tone="soft">
-            {`${setup.city.name} · ${formatWeekday(day)}, ${formatDayAndMonth(day)}`}
-          </Text>
-        </View>
+        <TitleAndDetail
+          title={t('day', { day: hijriOf(day, correction).day })}
+          detail={`${setup.city.name} · ${formatWeekday(day)}, ${formatDayAndMonth(day)}`}
+        />
         <Icon name="chevron-forward" size={18} />
       </View>
       <View style={styles.times}>
@@ -54,7 +53,6 @@ export function RamadanBanner({ setup, day, correction }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  grow: { flex: 1 },
   times: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: 16 },
   clock: { fontSize: 32 },
 });

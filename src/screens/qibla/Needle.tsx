@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import type { Position } from '../../domain/prayer/solar';
+import type { Position } from '../../domain/prayer/position';
 import { turnBetween } from '../../domain/qibla/compass';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';

@@ -2,7 +2,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { compass } from '../../device/compass';
-import type { Position } from '../../domain/prayer/solar';
+import type { Position } from '../../domain/prayer/position';
 import type { CompassReading } from '../../domain/qibla/compass';
 import { useLoaded } from '../../ui/useLoaded';
 

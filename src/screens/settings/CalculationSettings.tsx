@@ -3,6 +3,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ANGLES, DEFAULT_METHOD, OFFSETS, PRAYERS } from '../../domain/prayer/prayers';
+import { timeLabel } from '../../domain/prayer/timeLabel';
 import { isAdjusted, timesOn, type PrayerSetup } from '../../domain/prayer/times';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import {
@@ -15,7 +16,6 @@ import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { LiveNumberField } from '../../ui/NumberField';
 import { SourceNote } from '../../ui/prayer/SourceNote';
-import { timeLabel } from '../../ui/prayer/timeLabel';
 import { Setting } from '../../ui/Setting';
 import { Text } from '../../ui/Text';
 import { useToday } from '../../ui/useToday';

@@ -1,9 +1,9 @@
 // Says when the times shown are estimates, or have been moved by the user's settings.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ESTIMATE_SIGN } from '../../domain/prayer/timeLabel';
 import { isAdjusted, type PrayerSetup, type PrayerTime } from '../../domain/prayer/times';
 import { Text } from '../Text';
-import { ESTIMATE_SIGN } from './timeLabel';
 
 export function TimesNote({
   setup,

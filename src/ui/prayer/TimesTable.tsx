@@ -4,13 +4,13 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { partsOf, weekdayOf, type IsoDay } from '../../domain/calendar/days';
 import { formatFullDate } from '../../domain/calendar/format';
 import type { Prayer } from '../../domain/prayer/prayers';
+import { timeLabel } from '../../domain/prayer/timeLabel';
 import { timesOn, type PrayerSetup } from '../../domain/prayer/times';
 import { SHORT_WEEKDAYS } from '../../locale/dateNames';
 import { Text } from '../Text';
 import { themedStyles } from '../theme/theme';
 import { useToday } from '../useToday';
 import { SourceNote } from './SourceNote';
-import { timeLabel } from './timeLabel';
 import { TimesNote } from './TimesNote';
 
 interface Props {

@@ -1,6 +1,6 @@
 // Writes a prayer time as the city's clock shows it.
-import { clockIn } from '../../domain/calendar/zones';
-import type { PrayerTime } from '../../domain/prayer/times';
+import { clockIn } from '../calendar/zones';
+import type { PrayerTime } from './times';
 
 export const ESTIMATE_SIGN = '≈';
 
