@@ -59,6 +59,9 @@ test('favourites and bookmarks are in one place, without what the catalog has lo
   await press('Ukloni iz omiljenog: Subhanallah');
   await press('Ukloni oznaku: .*, 10$');
   expect(screen.getByText(/^Dodirni srce/)).toBeOnTheScreen();
+
+  await press('Vrati');
+  expect(screen.getByTestId('favourite-verse-18-10')).toBeOnTheScreen();
 });
 
 test('a reminder’s link opens the stored pick, or a new one if the catalog has lost it', async () => {

@@ -91,3 +91,22 @@ test('an own dhikr can be chosen again, edited with its count kept, and deleted'
   await screen.findByText('Elhamdulillah');
   expect(screen.queryByText('Moji zikrovi')).toBeNull();
 });
+
+test('an own dhikr can be a favourite, is counted from there, and leaves the list when it is deleted', async () => {
+  const { storage, unmount } = await renderApp('/brojac');
+  await addDhikr('Ja Latif', '5');
+  await tap(2);
+  await press('Dodaj u omiljeno: Ja Latif');
+  await addDhikr('Ja Rezzak', '7');
+  await unmount();
+
+  await renderApp('/omiljeno', storage);
+  expect(await screen.findByTestId(/^item-/)).toHaveTextContent('Ja Latif');
+  await press('Ja Latif');
+  expect(await value()).toHaveTextContent('2/5');
+
+  await press('Obriši zikr');
+  await press('Obriši$');
+  await press('Nazad');
+  expect(await screen.findByText(/^Dodirni srce/)).toBeOnTheScreen();
+});

@@ -89,7 +89,6 @@ export const dhikr = {
   favourites: {
     add: 'Dodaj u omiljeno: {{title}}',
     remove: 'Ukloni iz omiljenog: {{title}}',
-    removeVerse: 'Ukloni oznaku: {{title}}',
     groups: { dua: 'Dove', dhikr: 'Zikr', audio: 'Snimci', verse: 'Označeni ajeti' },
     empty: 'Dodirni srce uz dovu, zikr ili predavanje, ili označi ajet, i naći ćeš ih ovdje.',
     browse: 'Otvori dove i zikr',

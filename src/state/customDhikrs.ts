@@ -3,6 +3,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import type { CustomDhikr } from '../domain/dhikr/custom';
 import { counts, dhikrChosen, dhikrRemoved, type CountedDhikr } from './counter';
+import { favouriteRemoved } from './favourites';
 import { defineRecords } from './storage/records';
 import type { AppThunk } from './types';
 
@@ -36,6 +37,7 @@ export const deleteCustomDhikr =
   (id: string): AppThunk<Promise<unknown>> =>
   (dispatch) => {
     dispatch(dhikrRemoved(id));
+    dispatch(favouriteRemoved({ refType: 'custom', refId: id }));
     return Promise.all([
       dispatch(customDhikrs.update(id, () => null)),
       dispatch(counts.update(id, () => null)),

@@ -4,8 +4,8 @@ import * as v from 'valibot';
 import { defineSubject } from './storage/subject';
 import type { RootState } from './types';
 
-/** `content` is a dua or dhikr of the catalog, `audio` one of its recordings. */
-const favouriteSchema = v.object({ refType: v.picklist(['content', 'audio']), refId: v.string() });
+/** `content` is a dua or dhikr of the catalog, `audio` one of its recordings, `custom` the user's own dhikr. */
+const favouriteSchema = v.object({ refType: v.picklist(['content', 'audio', 'custom']), refId: v.string() });
 
 export type Favourite = v.InferOutput<typeof favouriteSchema>;
 

@@ -1,5 +1,5 @@
 // A dhikr that the user writes, and the rules of its form.
-import { exceeds } from '../text/characters';
+import { exceeds, shortened } from '../text/characters';
 import { parseNumber, type NumberRange } from '../text/number';
 
 export const MAX_CHARACTERS = 500;
@@ -18,6 +18,9 @@ export type DhikrDraft = Record<keyof CustomDhikr, string>;
 export const isBlank = (text: string): boolean => !/[^\s\p{Cf}]/u.test(text);
 
 export const isTooLong = (text: string): boolean => exceeds(text.trim(), MAX_CHARACTERS);
+
+/** About three lines of a list's row. */
+export const listedName = (text: string): string => shortened(text.replace(/\s+/g, ' '), 80);
 
 /** Null if any field breaks its rule. */
 export function parseDraft({ text, meaning, target: typed }: DhikrDraft): CustomDhikr | null {

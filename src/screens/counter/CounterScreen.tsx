@@ -2,12 +2,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listedName } from '../../domain/dhikr/custom';
 import { resetCount, selectCountedDhikr, selectCounterLoaded } from '../../state/counter';
 import { customDhikrs, deleteCustomDhikr } from '../../state/customDhikrs';
 import { useAppDispatch, useAppSelector, useRecord } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Loading } from '../../ui/content/Loading';
+import { FavouriteButton } from '../../ui/FavouriteButton';
 import { IconButton } from '../../ui/IconButton';
 import { contentStyles, Screen } from '../../ui/Screen';
 import { CountedText } from './CountedText';
@@ -64,6 +66,7 @@ export function CounterScreen(): ReactElement {
           />
           {own && (
             <View style={styles.own}>
+              <FavouriteButton refType="custom" refId={dhikr.id} title={listedName(own.text)} />
               <IconButton icon="create-outline" label={t('custom.edit')} onPress={() => open('edit')} />
               <IconButton icon="trash-outline" label={t('custom.delete')} onPress={() => open('delete')} />
             </View>

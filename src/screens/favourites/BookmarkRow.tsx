@@ -2,16 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { verseKey, verseLabel, type VerseId } from '../../domain/quran/verses';
-import { bookmarkRemoved } from '../../state/bookmarks';
-import { useAppDispatch } from '../../state/hooks';
 import { IconButton } from '../../ui/IconButton';
 import { useOpenReader } from '../../ui/quran/useOpenReader';
 import { useVerseText } from '../../ui/quran/useVerseText';
 import { Row } from '../../ui/Row';
 
-export function BookmarkRow({ verse }: { verse: VerseId }): ReactElement {
-  const { t } = useTranslation('dhikr');
-  const dispatch = useAppDispatch();
+export function BookmarkRow({ verse, onRemove }: { verse: VerseId; onRemove(): void }): ReactElement {
+  const { t } = useTranslation('saved');
   const { lookUp } = useOpenReader();
   const title = verseLabel(verse);
   return (
@@ -21,11 +18,7 @@ export function BookmarkRow({ verse }: { verse: VerseId }): ReactElement {
       testID={`favourite-verse-${verseKey(verse, '-')}`}
       onPress={() => lookUp(verse)}
       trailing={
-        <IconButton
-          icon="bookmark"
-          label={t('favourites.removeVerse', { title })}
-          onPress={() => dispatch(bookmarkRemoved(verse))}
-        />
+        <IconButton icon="bookmark" label={t('bookmark.remove', { verse: title })} onPress={onRemove} />
       }
     />
   );

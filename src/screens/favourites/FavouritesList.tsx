@@ -1,80 +1,87 @@
-// The favourites in groups. One that the catalog no longer has stays stored, and is not shown.
+// The list of favourites. A bookmark removed here can be brought back.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
-import type { AudioItem, Catalog } from '../../domain/catalog/catalog';
-import type { ContentItem } from '../../domain/catalog/content';
-import type { VerseId } from '../../domain/quran/verses';
-import { selectBookmarkedVerses, selectBookmarksLoaded } from '../../state/bookmarks';
-import { selectFavourites, selectFavouritesLoaded, type Favourite } from '../../state/favourites';
-import { useAppSelector } from '../../state/hooks';
+import type { Catalog } from '../../domain/catalog/catalog';
+import { verseLabel, type VerseId } from '../../domain/quran/verses';
+import {
+  bookmarkAdded,
+  bookmarkRemoved,
+  selectBookmarkedVerses,
+  selectBookmarks,
+  selectBookmarksLoaded,
+} from '../../state/bookmarks';
+import { selectFavourites, selectFavouritesLoaded } from '../../state/favourites';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { ItemRow } from '../../ui/content/ItemRow';
 import { Loading } from '../../ui/content/Loading';
 import { EmptyState } from '../../ui/EmptyState';
 import { contentStyles } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { UndoBar } from '../../ui/verse/UndoBar';
 import { BookmarkRow } from './BookmarkRow';
+import { CustomDhikrRow } from './CustomDhikrRow';
+import { groupFavourites, type Entry } from './groups';
 import { RecordingRow } from './RecordingRow';
 
-type Entry = ContentItem | AudioItem | VerseId;
-
-interface Group {
-  key: 'dua' | 'dhikr' | 'audio' | 'verse';
-  data: readonly Entry[];
-}
-
-function renderEntry({ item }: { item: Entry }): ReactElement {
-  if (typeof item === 'number') return <BookmarkRow verse={item} />;
-  return 'kind' in item ? <RecordingRow item={item} /> : <ItemRow item={item} />;
-}
-
 export function FavouritesList({ catalog }: { catalog: Catalog }): ReactElement {
-  const { t } = useTranslation('dhikr');
+  const { t } = useTranslation(['dhikr', 'saved']);
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const favourites = useAppSelector(selectFavourites);
   const verses = useAppSelector(selectBookmarkedVerses);
+  const bookmarks = useAppSelector(selectBookmarks);
   const loaded = useAppSelector((state) => selectFavouritesLoaded(state) && selectBookmarksLoaded(state));
+  const groups = useMemo(() => groupFavourites(favourites, verses, catalog), [favourites, verses, catalog]);
+  const [removed, setRemoved] = useState<{ verse: VerseId; createdAt?: number }>();
 
-  const among = <Item extends { id: string }>(items: Item[], type: Favourite['refType']): Item[] =>
-    favourites
-      .filter(({ refType }) => refType === type)
-      .flatMap(({ refId }) => items.find(({ id }) => id === refId) ?? []);
-  const texts = among(catalog.content, 'content');
-  const groups: Group[] = [
-    { key: 'dua', data: texts.filter(({ type }) => type === 'dua') },
-    { key: 'dhikr', data: texts.filter(({ type }) => type === 'dhikr') },
-    { key: 'audio', data: among(catalog.audio, 'audio') },
-    { key: 'verse', data: verses },
-  ];
+  const remove = (verse: VerseId): void => {
+    setRemoved({ verse, createdAt: bookmarks[verse] });
+    dispatch(bookmarkRemoved(verse));
+  };
+  const renderEntry = ({ item }: { item: Entry }): ReactElement => {
+    if (typeof item === 'number') return <BookmarkRow verse={item} onRemove={() => remove(item)} />;
+    if (typeof item === 'string') return <CustomDhikrRow id={item} />;
+    return 'kind' in item ? <RecordingRow item={item} /> : <ItemRow item={item} />;
+  };
 
   return (
-    <SectionList
-      sections={groups.filter(({ data }) => data.length > 0)}
-      keyExtractor={(entry) => (typeof entry === 'number' ? String(entry) : entry.id)}
-      renderItem={renderEntry}
-      renderSectionHeader={({ section }) => (
-        <Text role="heading" aria-level={2} size="title" style={styles.heading}>
-          {t(`favourites.groups.${section.key}`)}
-        </Text>
+    <>
+      <SectionList
+        sections={groups}
+        keyExtractor={(entry) => (typeof entry === 'object' ? entry.id : String(entry))}
+        renderItem={renderEntry}
+        renderSectionHeader={({ section }) => (
+          <Text role="heading" aria-level={2} size="title" style={styles.heading}>
+            {t(`favourites.groups.${section.key}`)}
+          </Text>
+        )}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={contentStyles.list}
+        ListEmptyComponent={
+          loaded ? (
+            <EmptyState icon="heart-outline" message={t('favourites.empty')}>
+              <Button
+                primary
+                label={t('favourites.browse')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Dhikr' }, { pop: true })}
+              />
+            </EmptyState>
+          ) : (
+            <Loading />
+          )
+        }
+      />
+      {removed && (
+        <UndoBar
+          message={t('saved:bookmark.removed', { verse: verseLabel(removed.verse) })}
+          onUndo={() => dispatch(bookmarkAdded(removed.verse, removed.createdAt))}
+          onClose={() => setRemoved(undefined)}
+        />
       )}
-      stickySectionHeadersEnabled={false}
-      contentContainerStyle={contentStyles.list}
-      ListEmptyComponent={
-        loaded ? (
-          <EmptyState icon="heart-outline" message={t('favourites.empty')}>
-            <Button
-              primary
-              label={t('favourites.browse')}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Dhikr' }, { pop: true })}
-            />
-          </EmptyState>
-        ) : (
-          <Loading />
-        )
-      }
-    />
+    </>
   );
 }
 
