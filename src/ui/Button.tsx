@@ -9,16 +9,18 @@ interface Props extends TouchableProps {
   label: string;
   icon?: IconName;
   primary?: boolean;
+  /** Limits how far the label follows the system's text size. */
+  maxScale?: number;
 }
 
-export function Button({ label, icon, primary, style, ...rest }: Props): ReactElement {
+export function Button({ label, icon, primary, maxScale, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const color = primary ? palette.onChosen : palette.text;
   return (
     <Touchable {...rest} style={[styles.pill, primary && styles.primary, style]}>
       {icon && <Icon name={icon} size={20} color={color} />}
-      <Text size="label" centered style={[styles.label, { color }]}>
+      <Text size="label" centered maxFontSizeMultiplier={maxScale} style={[styles.label, { color }]}>
         {label}
       </Text>
     </Touchable>

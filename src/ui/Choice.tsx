@@ -34,5 +34,5 @@ export function Choice<T>({ label, options, value, onChange, disabled }: Props<T
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  option: { flexGrow: 1, paddingHorizontal: 12 },
+  option: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 12 },
 });

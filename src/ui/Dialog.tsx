@@ -23,10 +23,15 @@ interface Props {
   confirm?: { label: string; onPress(): void; testID?: string };
   /** Stays in sight above the scrolling content, where there is room. */
   pinned?: ReactNode;
+  /** For a dialog that shows one thing after another: a new step starts at the top. */
+  step?: string;
   children: ReactNode;
 }
 
-export function Dialog({ title, onClose, confirm, pinned, children }: Props): ReactElement {
+/** The title and the buttons do not scroll, so larger ones would leave the content no room. */
+const FRAME_SCALE = 1.3;
+
+export function Dialog({ title, onClose, confirm, pinned, step, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -46,12 +51,13 @@ export function Dialog({ title, onClose, confirm, pinned, children }: Props): Re
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.card, { marginTop: top + 36, marginBottom: bottom + 16 }]}>
           <View style={styles.title}>
-            <Text role="heading" size="label" centered>
+            <Text role="heading" size="label" centered maxFontSizeMultiplier={FRAME_SCALE}>
               {title}
             </Text>
           </View>
           {roomy && pinned && <View style={styles.content}>{pinned}</View>}
           <ScrollView
+            key={step}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
@@ -61,8 +67,13 @@ export function Dialog({ title, onClose, confirm, pinned, children }: Props): Re
             {children}
           </ScrollView>
           <View style={styles.buttons}>
-            <Button label={t(confirm ? 'cancel' : 'close')} onPress={onClose} testID="dialog-close" />
-            {confirm && <Button primary testID="dialog-confirm" {...confirm} />}
+            <Button
+              label={t(confirm ? 'cancel' : 'close')}
+              maxScale={FRAME_SCALE}
+              onPress={onClose}
+              testID="dialog-close"
+            />
+            {confirm && <Button primary maxScale={FRAME_SCALE} testID="dialog-confirm" {...confirm} />}
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -104,5 +115,8 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     gap: 10,
     paddingHorizontal: 18,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: palette.line,
   },
 }));

@@ -18,10 +18,12 @@ export function Setting({ icon, label, value, children }: Props): ReactElement {
     <View style={styles.setting}>
       <View style={styles.pill}>
         <Icon name={icon} size={20} />
-        <Text size="label" style={styles.label}>
-          {label}
-        </Text>
-        {value !== undefined && <Text size="label">{value}</Text>}
+        <View style={styles.texts}>
+          <Text size="label" style={styles.label}>
+            {label}
+          </Text>
+          {value !== undefined && <Text size="label">{value}</Text>}
+        </View>
       </View>
       {children}
     </View>
@@ -40,5 +42,6 @@ const useStyles = themedStyles((palette) => ({
     // Translucent, so that it stands out on the sheet and in a dialog alike.
     backgroundColor: '#00000026',
   },
-  label: { flex: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 10 },
+  label: { flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
 // The angles, the Asr factor and the city's minute offsets, each beside the time that it gives today.
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ANGLES, DEFAULT_METHOD, OFFSETS, PRAYERS } from '../../domain/prayer/prayers';
 import { timeLabel } from '../../domain/prayer/timeLabel';
 import { isAdjusted, timesOn, type PrayerSetup } from '../../domain/prayer/times';
@@ -20,11 +20,15 @@ import { Setting } from '../../ui/Setting';
 import { Text } from '../../ui/Text';
 import { useToday } from '../../ui/useToday';
 
+/** What the longest label needs on one line. With large text the fields stand one under another. */
+const FIELD_WIDTH = 110;
+
 export function CalculationSettings({ setup }: { setup: PrayerSetup | undefined }): ReactElement {
   const { t } = useTranslation('prayer');
   const dispatch = useAppDispatch();
   const { method } = useAppSelector(selectPrayerSettings);
   const today = useToday(setup?.city.tz);
+  const field = [styles.field, { minWidth: FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, 2) }];
   // New fields after a reset, so that refused text goes too.
   const [resets, setResets] = useState(0);
   const reset = (): void => {
@@ -38,7 +42,7 @@ export function CalculationSettings({ setup }: { setup: PrayerSetup | undefined 
       <Setting icon="sunny-outline" label={t('settings.angles')}>
         <View style={styles.fields}>
           {(['fajrAngle', 'ishaAngle'] as const).map((angle) => (
-            <View key={angle} style={styles.field}>
+            <View key={angle} style={field}>
               <LiveNumberField
                 label={t(`settings.${angle}`)}
                 hint={t('settings.usual', { value: DEFAULT_METHOD[angle] })}
@@ -65,7 +69,7 @@ export function CalculationSettings({ setup }: { setup: PrayerSetup | undefined 
           </Text>
           <View style={styles.fields}>
             {PRAYERS.map((prayer) => (
-              <View key={prayer} style={styles.field}>
+              <View key={prayer} style={field}>
                 <LiveNumberField
                   label={t(`names.${prayer}`)}
                   hint={t('settings.todayAt', {

@@ -23,6 +23,7 @@ interface Props {
 
 const CELL_WIDTH = 39;
 const ESTIMATE_WIDTH = 46;
+const NUMBER_WIDTH = 20;
 
 export function TimesTable({ setup, days, columns, numbered }: Props): ReactElement {
   const styles = useStyles();
@@ -31,7 +32,7 @@ export function TimesTable({ setup, days, columns, numbered }: Props): ReactElem
   const { width, fontScale } = useWindowDimensions();
   // With large text the table scrolls sideways, so that no time is broken or cut.
   const cell = [styles.cell, { minWidth: CELL_WIDTH * fontScale }];
-  const number = { width: CELL_WIDTH * fontScale };
+  const number = { width: 10 + NUMBER_WIDTH * fontScale, paddingLeft: 6 };
   const tight = width / fontScale / columns.length < 64;
   const rows = days.map((day) => ({ day, times: columns.map(({ prayer }) => timesOn(setup, day)[prayer]) }));
   const cells = columns.map((_, at) =>
@@ -65,7 +66,11 @@ export function TimesTable({ setup, days, columns, numbered }: Props): ReactElem
                 style={[styles.row, styles.day, day === today && styles.today]}
               >
                 {numbered && (
-                  <Text size="label" centered style={[number, ink]}>
+                  <Text
+                    centered
+                    numberOfLines={1}
+                    style={[number, styles.time, tight && styles.tightTime, ink]}
+                  >
                     {index + 1}.
                   </Text>
                 )}
