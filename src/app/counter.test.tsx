@@ -59,9 +59,12 @@ test('typed text is not dropped without a question', async () => {
   await press('Novi zikr');
   await type('dhikr-text', 'Ja Latif');
   await press('Odustani');
+  expect(screen.getByText('Odbaciti unos?')).toBeOnTheScreen();
+  await press('Odustani');
   expect(screen.getByTestId('dhikr-text')).toHaveDisplayValue('Ja Latif');
+  await press('Odustani');
   await press('Odbaci');
-  expect(screen.queryByTestId('dhikr-text')).toBeNull();
+  expect(screen.queryByTestId('dialog-close')).toBeNull();
 });
 
 test('an own dhikr can be chosen again, edited with its count kept, and deleted', async () => {

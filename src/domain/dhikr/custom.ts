@@ -22,9 +22,11 @@ export const isTooLong = (text: string): boolean => exceeds(text.trim(), MAX_CHA
 /** About three lines of a list's row. */
 export const listedName = (text: string): string => shortened(text.replace(/\s+/g, ' '), 80);
 
-/** Null if any field breaks its rule. */
-export function parseDraft({ text, meaning, target: typed }: DhikrDraft): CustomDhikr | null {
+/** The dhikr, or the first field that breaks its rule. */
+export function parseDraft({ text, meaning, target: typed }: DhikrDraft): CustomDhikr | keyof DhikrDraft {
   const target = parseNumber(typed, TARGETS);
-  if (target === null || isBlank(text) || isTooLong(text) || isTooLong(meaning)) return null;
+  if (isBlank(text) || isTooLong(text)) return 'text';
+  if (isTooLong(meaning)) return 'meaning';
+  if (target === null) return 'target';
   return { text: text.trim(), meaning: meaning.trim(), target };
 }

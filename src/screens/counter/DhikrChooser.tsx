@@ -1,56 +1,50 @@
 // Chooses what to count: the user's own dhikrs, newest first, then the catalog's.
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { listedName } from '../../domain/dhikr/custom';
 import { isSupplication } from '../../domain/dhikr/supplications';
-import { shortened } from '../../domain/text/characters';
 import { countedItem, counts, dhikrChosen, type CountedDhikr } from '../../state/counter';
 import { countedCustom, customDhikrs } from '../../state/customDhikrs';
-import { useAppDispatch, useRecord, useRecordIds } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { WithCatalog } from '../../ui/content/WithCatalog';
 import { Dialog } from '../../ui/Dialog';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
-/** In characters: about three lines. */
-const NAME_LIMIT = 80;
-
-interface Closing {
-  onClose(): void;
-}
-
-function Option({ dhikr, onClose }: Closing & { dhikr: CountedDhikr }): ReactElement {
-  const dispatch = useAppDispatch();
-  const count = useRecord(counts, dhikr.id)?.count ?? 0;
-  const choose = (): void => {
-    dispatch(dhikrChosen(dhikr));
-    onClose();
-  };
-  return (
-    <Row title={shortened(dhikr.name, NAME_LIMIT)} detail={`${count}/${dhikr.target}`} onPress={choose} />
-  );
-}
-
-function CustomOption({ id, onClose }: Closing & { id: string }): ReactElement | null {
-  const dhikr = useRecord(customDhikrs, id);
-  return dhikr ? <Option dhikr={countedCustom(id, dhikr)} onClose={onClose} /> : null;
-}
-
-export function DhikrChooser({ onClose }: Closing): ReactElement {
+export function DhikrChooser({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation('dhikr');
-  const ownIds = Object.keys(useRecordIds(customDhikrs) ?? {})
-    .sort()
-    .reverse();
+  const dispatch = useAppDispatch();
+  const allOwn = useAppSelector(customDhikrs.selectAll);
+  const allCounts = useAppSelector(counts.selectAll);
+  useEffect(() => {
+    void dispatch(customDhikrs.loadAll());
+    void dispatch(counts.loadAll());
+  }, [dispatch]);
+
+  const own = [...(allOwn ?? [])]
+    .flatMap(([id, dhikr]) => (dhikr ? countedCustom(id, dhikr) : []))
+    .sort((one, other) => (one.id < other.id ? 1 : -1));
+  const option = (dhikr: CountedDhikr): ReactElement => (
+    <Row
+      key={dhikr.id}
+      title={listedName(dhikr.name)}
+      detail={`${allCounts?.get(dhikr.id)?.count ?? 0}/${dhikr.target}`}
+      onPress={() => {
+        dispatch(dhikrChosen(dhikr));
+        onClose();
+      }}
+    />
+  );
+
   return (
     <Dialog title={t('counter.choose')} onClose={onClose}>
-      {ownIds.length > 0 && (
+      {own.length > 0 && (
         <View>
           <Text role="heading" size="caption" tone="soft">
             {t('custom.all')}
           </Text>
-          {ownIds.map((id) => (
-            <CustomOption key={id} id={id} onClose={onClose} />
-          ))}
+          {own.map(option)}
         </View>
       )}
       <View>
@@ -62,7 +56,7 @@ export function DhikrChooser({ onClose }: Closing): ReactElement {
             content
               .filter(isSupplication)
               .filter((item) => item.type === 'dhikr')
-              .map((item) => <Option key={item.id} dhikr={countedItem(item)} onClose={onClose} />)
+              .map((item) => option(countedItem(item)))
           }
         </WithCatalog>
       </View>

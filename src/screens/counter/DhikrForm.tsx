@@ -1,8 +1,8 @@
 // "Moj zikr": the form for a new dhikr, or for changing one. Saving starts counting it.
-import { useState, type ReactElement } from 'react';
+import { createRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInputInstance } from 'react-native';
 import {
   isBlank,
   isTooLong,
@@ -14,15 +14,23 @@ import {
 } from '../../domain/dhikr/custom';
 import { saveCustomDhikr } from '../../state/customDhikrs';
 import { useAppDispatch } from '../../state/hooks';
-import { Confirm } from '../../ui/Confirm';
 import { Dialog } from '../../ui/Dialog';
 import { NumberField } from '../../ui/NumberField';
+import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 
 interface Props {
   edited?: { id: string; dhikr: CustomDhikr };
   onClose(): void;
 }
+
+interface FieldProps {
+  ref: Ref<TextInputInstance>;
+  value: string;
+  onChangeText(value: string): void;
+}
+
+const newInput = createRef<TextInputInstance>;
 
 const NEW_DHIKR: CustomDhikr = { text: '', meaning: '', target: 33 };
 
@@ -34,8 +42,10 @@ export function DhikrForm({ edited, onClose }: Props): ReactElement {
   const [draft, setDraft] = useState(untouched);
   const [refused, setRefused] = useState(false);
   const [leaving, setLeaving] = useState(false);
+  const [inputs] = useState(() => ({ text: newInput(), meaning: newInput(), target: newInput() }));
 
-  const field = (name: keyof DhikrDraft): { value: string; onChangeText(value: string): void } => ({
+  const field = (name: keyof DhikrDraft): FieldProps => ({
+    ref: inputs[name],
     value: draft[name],
     onChangeText: (value) => setDraft((current) => ({ ...current, [name]: value })),
   });
@@ -44,11 +54,27 @@ export function DhikrForm({ edited, onClose }: Props): ReactElement {
 
   const save = (): void => {
     const parsed = parseDraft(draft);
-    if (!parsed) return setRefused(true);
+    if (typeof parsed === 'string') {
+      // The field may be scrolled out of sight, and its error with it.
+      inputs[parsed].current?.focus();
+      return setRefused(true);
+    }
     void dispatch(saveCustomDhikr(parsed, edited?.id));
     onClose();
   };
 
+  // The form's own dialog asks, so that one modal never stands over another.
+  if (leaving) {
+    return (
+      <Dialog
+        title={t('custom.discardTitle')}
+        onClose={() => setLeaving(false)}
+        confirm={{ label: t('custom.discard'), onPress: onClose }}
+      >
+        <Text centered>{t('custom.discardMessage')}</Text>
+      </Dialog>
+    );
+  }
   return (
     <Dialog
       title={t('custom.title')}
@@ -72,15 +98,6 @@ export function DhikrForm({ edited, onClose }: Props): ReactElement {
         style={styles.lines}
       />
       <NumberField {...field('target')} range={TARGETS} label={t('custom.target')} testID="dhikr-target" />
-      {leaving && (
-        <Confirm
-          title={t('custom.discardTitle')}
-          message={t('custom.discardMessage')}
-          confirmLabel={t('custom.discard')}
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
     </Dialog>
   );
 }
