@@ -8,7 +8,8 @@ import { nextPrayer, type PrayerSetup } from './times';
 export function fastingDay(setup: PrayerSetup, correction: number, now: number): IsoDay | undefined {
   const today = dayIn(now, setup.city.tz);
   // The eve of Ramadan already shows the first sahur, and the last fast stays until midnight.
+  // Where Isha falls after midnight, the next prayer is still yesterday's.
   return [nextPrayer(setup, now).day, today, addDays(today, 1)].find(
-    (day) => hijriOf(day, correction).month === RAMADAN,
+    (day) => day >= today && hijriOf(day, correction).month === RAMADAN,
   );
 }

@@ -129,3 +129,9 @@ test.each([
 ])('at %s the fast that matters is that of %s', (now, day) => {
   expect(fastingDay(setupOf('sarajevo'), 0, Date.parse(`${now}+01:00`))).toBe(day);
 });
+
+test("an Isha after midnight does not bring back yesterday's sahur", () => {
+  const [oslo, now] = [setupOf('oslo'), Date.parse('2048-06-22T00:01+02:00')];
+  expect(nextPrayer(oslo, now).day).toBe('2048-06-21');
+  expect(fastingDay(oslo, 0, now)).toBe('2048-06-22');
+});
