@@ -41,3 +41,18 @@ export const COUNTRIES = {
   US: 'SAD',
   XK: 'Kosovo',
 } as const;
+
+/** What else people type for a country. */
+export const COUNTRY_ALIASES: Partial<Record<keyof typeof COUNTRIES, string>> = {
+  AE: 'UAE',
+  AT: 'Österreich Austria',
+  BA: 'BiH Bosnia',
+  CH: 'Švajcarska Schweiz Suisse Switzerland',
+  DE: 'Deutschland Germany',
+  DK: 'Danmark Denmark',
+  GB: 'Engleska UK England',
+  NL: 'Holandija Nederland',
+  NO: 'Norge Norway',
+  SE: 'Sverige Sweden',
+  US: 'Amerika Sjedinjene Američke Države USA America',
+};

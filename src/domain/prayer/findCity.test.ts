@@ -35,7 +35,10 @@ test.each([
   ['İSTANBUL', 'Istanbul'],
   ['st louis', 'St. Louis'],
   ['Berlin, Njemacka', 'Berlin'],
-  ['mekka', 'Meka'],
+  ['Berlin, Deutschland', 'Berlin'],
+  ['chicago usa', 'Chicago'],
+  ['holandija', 'Amsterdam'],
+  ['meka', 'Mekka'],
 ])('"%s" finds %s first', (query, name) => {
   expect(names(query)[0]).toBe(name);
 });

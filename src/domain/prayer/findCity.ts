@@ -1,5 +1,5 @@
 // Finds cities by a typed name or by a position.
-import { COUNTRIES } from '../../locale/countries';
+import { COUNTRIES, COUNTRY_ALIASES } from '../../locale/countries';
 import { foldLatin } from '../text/fold';
 import { CITIES, type City } from './cities';
 import { distanceKm, type Position } from './position';
@@ -26,7 +26,7 @@ let entries: Entry[] | undefined;
 
 function toEntry(city: City): Entry {
   const names = [city.name, ...(city.aliases ?? [])].flatMap((name) => [name, spelledOut(name)]).map(fold);
-  const words = [...names, fold(COUNTRIES[city.country]), fold(city.country === 'BA' ? 'BiH' : '')];
+  const words = [...names, fold(COUNTRIES[city.country]), fold(COUNTRY_ALIASES[city.country] ?? '')];
   return { city, names: names.map(joined), words: words.flatMap((name) => name.split(' ')) };
 }
 
