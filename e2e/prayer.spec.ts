@@ -64,6 +64,8 @@ test('the vaktija asks for a city in place, turns weeks and changes the city', a
   await page.getByTestId('city-change').click();
   await pickCity(page, 'novi pazar');
   await expect(page.getByTestId('times-2027-03-08')).toContainText('17:41');
+  await page.getByLabel('Danas').click();
+  await expect(page.getByTestId('times-2027-03-01')).toBeVisible();
 });
 
 test('a Hijri correction moves the Hijri date and not the weekday', async ({ page }) => {

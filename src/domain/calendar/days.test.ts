@@ -1,5 +1,5 @@
 import { addDays, daysBetween, localDay, localMoment } from './days';
-import { formatCountdown, formatFullDate } from './format';
+import { formatCountdown, formatDays, formatFullDate } from './format';
 import { clockIn, dayIn } from './zones';
 
 test('days carry over leap days, years and changes of the clock', () => {
@@ -24,6 +24,8 @@ test('a zone has its own day and clock, and its first hour is 00', () => {
 
 test('dates are written in Bosnian', () => {
   expect(formatFullDate('2027-01-06')).toBe('srijeda, 6. januar 2027.');
+  expect(formatDays('2027-01-06', '2027-01-12')).toBe('6–12. januar 2027.');
+  expect(formatDays('2027-01-27', '2027-02-02')).toBe('27. januar – 2. februar 2027.');
 });
 
 test('a countdown shows zero only when the time has come', () => {

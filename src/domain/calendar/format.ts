@@ -27,5 +27,11 @@ export const formatDayAndMonth = (day: IsoDay): string =>
 /** `6. januar 2027.` */
 export const formatDate = (day: IsoDay): string => `${partsOf(day).day}. ${formatMonth(day)}`;
 
+/** `6–12. januar 2027.` or `27. januar – 2. februar 2027.` */
+export const formatDays = (first: IsoDay, last: IsoDay): string =>
+  partsOf(first).month === partsOf(last).month
+    ? `${partsOf(first).day}–${formatDate(last)}`
+    : `${formatDayAndMonth(first)} – ${formatDate(last)}`;
+
 /** `srijeda, 6. januar 2027.` */
 export const formatFullDate = (day: IsoDay): string => `${formatWeekday(day)}, ${formatDate(day)}`;

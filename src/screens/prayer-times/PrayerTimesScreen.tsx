@@ -2,9 +2,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, daysFrom } from '../../domain/calendar/days';
-import { formatDate, formatDayAndMonth } from '../../domain/calendar/format';
+import { formatDays } from '../../domain/calendar/format';
 import { PRAYERS } from '../../domain/prayer/prayers';
 import type { PrayerSetup } from '../../domain/prayer/times';
+import { IconButton } from '../../ui/IconButton';
 import { CityRow } from '../../ui/prayer/CityRow';
 import { PeriodBar } from '../../ui/prayer/PeriodBar';
 import { TimesTable } from '../../ui/prayer/TimesTable';
@@ -23,10 +24,17 @@ function Week({ setup }: { setup: PrayerSetup }): ReactElement {
     label: t(prayer === 'sunrise' ? 'week.sunrise' : `names.${prayer}`),
   }));
   return (
-    <Screen title={t('week.title')}>
+    <Screen
+      title={t('week.title')}
+      action={
+        weeksAhead !== 0 && (
+          <IconButton icon="today-outline" label={t('calendar.today')} onPress={() => setWeeksAhead(0)} />
+        )
+      }
+    >
       <CityRow />
       <PeriodBar
-        title={`${formatDayAndMonth(first)} – ${formatDate(addDays(first, 6))}`}
+        title={formatDays(first, addDays(first, 6))}
         previousLabel={t('week.previous')}
         nextLabel={t('week.next')}
         onStep={(step) => setWeeksAhead(weeksAhead + step)}
