@@ -15,7 +15,7 @@ import { contentStyles, Screen } from '../../ui/Screen';
 import { CountedText } from './CountedText';
 import { DhikrChooser } from './DhikrChooser';
 import { DhikrForm } from './DhikrForm';
-import { TapArea } from './TapArea';
+import { MAX_SCALE, TapArea } from './TapArea';
 
 export function CounterScreen(): ReactElement {
   const { t } = useTranslation('dhikr');
@@ -53,12 +53,14 @@ export function CounterScreen(): ReactElement {
         <View style={styles.actions}>
           <Button
             icon="list"
+            maxScale={MAX_SCALE}
             label={t('counter.change')}
             onPress={() => open('choose')}
             style={styles.action}
           />
           <Button
             icon="add"
+            maxScale={MAX_SCALE}
             label={t('custom.add')}
             testID="dhikr-new"
             onPress={() => open('new')}

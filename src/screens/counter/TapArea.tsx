@@ -10,6 +10,9 @@ import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 
+/** The counter does not scroll, so larger controls would cover the dhikr's name. */
+export const MAX_SCALE = 1.3;
+
 export function TapArea({ dhikr: { id, target } }: { dhikr: CountedDhikr }): ReactElement {
   const { t } = useTranslation('dhikr');
   const styles = useStyles();
@@ -39,13 +42,13 @@ export function TapArea({ dhikr: { id, target } }: { dhikr: CountedDhikr }): Rea
             centered
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_SCALE}
             style={roomy && styles.large}
           >
             {`${count}/${target}`}
           </Text>
         )}
-        <Text centered tone={reached ? 'normal' : 'soft'}>
+        <Text centered maxFontSizeMultiplier={MAX_SCALE} tone={reached ? 'normal' : 'soft'}>
           {t(reached ? 'counter.reached' : 'counter.tap')}
         </Text>
       </Touchable>
