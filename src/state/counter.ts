@@ -19,7 +19,7 @@ const countSchema = v.object({
 });
 
 export type CountedDhikr = v.InferOutput<typeof countedSchema>;
-export type Count = v.InferOutput<typeof countSchema>;
+type Count = v.InferOutput<typeof countSchema>;
 
 /** What a new counter counts. The bundled catalog has it under the same id. */
 export const FIRST_DHIKR: CountedDhikr = { id: 'subhanallah', name: 'Subhanallah', target: 33 };

@@ -32,7 +32,7 @@ const schema = v.object({
   hijriCorrection: within(HIJRI_CORRECTION),
 });
 
-export type PrayerSettings = v.InferOutput<typeof schema>;
+type PrayerSettings = v.InferOutput<typeof schema>;
 
 export interface CityChoice {
   cityId: string;
