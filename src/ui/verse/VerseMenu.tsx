@@ -23,7 +23,7 @@ export function VerseMenu({ verse, action, onPlay, onClose }: VerseMenuProps): R
   const editing = useNoteEditing(verse, onClose);
   useLayoutEffect(() => ignoreHeldFinger(), []);
   return (
-    <Dialog title={verseLabel(verse)} {...(step === 'note' ? editing.buttons : { onClose })}>
+    <Dialog title={verseLabel(verse)} step={step} {...(step === 'note' ? editing.buttons : { onClose })}>
       {step === undefined && (
         <VerseActions verse={verse} onStep={setStep} onPlay={onPlay} onClose={onClose} />
       )}
