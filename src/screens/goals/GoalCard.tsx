@@ -33,7 +33,7 @@ export function GoalCard({ kind, tally: stored, onEdit, children }: Props): Reac
         <Button label={t('edit')} aria-label={t(`${kind}.edit`)} testID={`${id}-edit`} onPress={onEdit} />
       </View>
       <View style={styles.figures}>
-        <View accessible style={styles.figure}>
+        <View accessible>
           <Text size="caption" tone="soft" maxFontSizeMultiplier={1.4}>
             {t(`${kind}.today`)}
           </Text>
@@ -43,7 +43,7 @@ export function GoalCard({ kind, tally: stored, onEdit, children }: Props): Reac
             testID={`${id}-today`}
           >{`${tally.amount}/${tally.target}`}</Text>
         </View>
-        <View accessible style={[styles.figure, styles.streak]}>
+        <View accessible style={styles.streak}>
           <Text size="caption" tone="soft" maxFontSizeMultiplier={1.4}>
             {t('streak')}
           </Text>
@@ -56,7 +56,7 @@ export function GoalCard({ kind, tally: stored, onEdit, children }: Props): Reac
       {isMet(tally) && (
         <View style={styles.met}>
           <Icon name="checkmark-circle" size={20} />
-          <Text size="caption" style={styles.figure}>
+          <Text size="caption" style={styles.metText}>
             {t('met')}
           </Text>
         </View>
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   figures: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: 8 },
-  figure: { flexShrink: 1 },
-  streak: { alignItems: 'flex-end' },
+  streak: { flexShrink: 1, alignItems: 'flex-end' },
+  metText: { flexShrink: 1 },
   met: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

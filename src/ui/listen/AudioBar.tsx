@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectNowPlaying, type Heard } from '../../state/listening/nowPlaying';
 import { player } from '../../state/listening/player';
@@ -21,9 +21,13 @@ function Controls({ item }: { item: Heard }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const caption = useCaption(item.author);
+  const { width, height } = useWindowDimensions();
+  // On a phone held sideways a second line would leave no room for the list above.
+  const oneLine = width > height && height < 480;
+  const half = [styles.line, oneLine && styles.wide];
   return (
-    <>
-      <View style={styles.line}>
+    <View style={oneLine && styles.oneLine}>
+      <View style={half}>
         <View style={styles.wide}>
           <SeekBar id={item.id} durationSec={item.durationSec} />
         </View>
@@ -34,7 +38,7 @@ function Controls({ item }: { item: Heard }): ReactElement {
           onPress={() => dispatch(player((engine) => engine.close()))}
         />
       </View>
-      <View style={styles.line}>
+      <View style={half}>
         <Touchable
           aria-label={t('player.open', { title: item.title })}
           testID="open-player"
@@ -54,7 +58,7 @@ function Controls({ item }: { item: Heard }): ReactElement {
         <PlayButton size={48} />
         <StepButton direction={1} />
       </View>
-    </>
+    </View>
   );
 }
 
@@ -85,5 +89,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.well,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  oneLine: { flexDirection: 'row-reverse', gap: 8, paddingTop: 6 },
   wide: { flex: 1 },
 }));
