@@ -7,7 +7,7 @@ import { join, sep } from 'node:path';
 import { AUDIO_PATH } from '../src/domain/catalog/catalog';
 
 /** What the fixture host adds. */
-export interface Extras {
+interface Extras {
   /** Runs ahead of CORS, so pages of other origins cannot call it. */
   control: RequestHandler;
   intercept: RequestHandler;

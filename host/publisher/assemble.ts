@@ -10,7 +10,7 @@ import type { Recording, SingleFile, VerseFile } from './layout';
 import type { Measured } from './measure';
 
 /** One item's files: for each published name, the operator's file. */
-export type Bundle = Map<string, string>;
+type Bundle = Map<string, string>;
 
 export interface Library {
   series: Series[];

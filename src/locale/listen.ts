@@ -69,8 +69,7 @@ export const listen = {
   downloads: {
     actions: {
       none: 'Preuzmi: {{title}}',
-      queued: 'Otkaži preuzimanje: {{title}}',
-      downloading: 'Otkaži preuzimanje: {{title}}',
+      cancel: 'Otkaži preuzimanje: {{title}}',
       done: 'Obriši preuzeto: {{title}}',
       failed: 'Ponovi preuzimanje: {{title}}',
     },

@@ -6,7 +6,7 @@ import type { Catalog } from '../domain/catalog/catalog';
 import { defineTransient } from './registry';
 import type { AppThunk, RootState } from './types';
 
-export type RefreshOutcome = 'updated' | 'current' | 'failed' | 'noHost';
+type RefreshOutcome = 'updated' | 'current' | 'failed' | 'noHost';
 
 interface CatalogState {
   copy?: CatalogCopy;

@@ -58,7 +58,7 @@ export const audioItemSchema = v.variant('kind', [
   v.object({ ...single, kind: v.literal('series_ep'), seriesId: id }),
 ]);
 
-export const seriesSchema = v.object({ id, title: text, episodeIds: v.pipe(v.array(id), v.nonEmpty()) });
+const seriesSchema = v.object({ id, title: text, episodeIds: v.pipe(v.array(id), v.nonEmpty()) });
 
 const hasUniqueIds = (list: { id: string }[]): boolean =>
   new Set(list.map((item) => item.id)).size === list.length;

@@ -1,5 +1,5 @@
 // The queue's order. An item is in it at most once.
-export type Repeat = 'off' | 'one' | 'all';
+type Repeat = 'off' | 'one' | 'all';
 
 export interface Queue {
   itemIds: string[];

@@ -3,7 +3,7 @@ import { exceeds } from '../text/characters';
 
 export const NAME_LIMIT = 60;
 
-export type NameProblem = 'blank' | 'tooLong' | 'taken';
+type NameProblem = 'blank' | 'tooLong' | 'taken';
 
 /** Only stray spaces go; every other character stays as it was typed. */
 export const tidyName = (typed: string): string => typed.replace(/\s+/g, ' ').trim();

@@ -4,7 +4,7 @@ import { refOf, rosetteOf, surahOf, verseKey, type VerseId, type VerseRange } fr
 
 export const PASSAGE_LIMIT = 10;
 
-export interface PassageVerse {
+interface PassageVerse {
   id: VerseId;
   arabic: string;
   bosnian: string;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { verseLabel, type VerseId } from '../../domain/quran/verses';
 import { collections, deleteCollection, setCollected } from '../../state/collections';
 import { useAppDispatch, useRecord } from '../../state/hooks';
-import { EmptyState } from '../../ui/EmptyState';
+import { Loading } from '../../ui/content/Loading';
 import { IconButton } from '../../ui/IconButton';
 import { NotFound } from '../../ui/NotFound';
 import type { ScreenProps } from '../../ui/routes';
@@ -19,7 +19,7 @@ import { CollectionTools } from './CollectionTools';
 
 export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactElement {
   const { id } = route.params;
-  const { t } = useTranslation(['saved', 'common']);
+  const { t } = useTranslation('saved');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const collection = useRecord(collections, id);
@@ -29,11 +29,7 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactEle
 
   if (collection === null && !deleted) return <NotFound message={t('collection.missing')} />;
   if (!collection) {
-    return (
-      <Screen title={t('collection.title')}>
-        {!deleted && <EmptyState icon="albums-outline" message={t('common:loading')} />}
-      </Screen>
-    );
+    return <Screen title={t('collection.title')}>{!deleted && <Loading />}</Screen>;
   }
 
   function remove(verse: VerseId): void {

@@ -6,6 +6,7 @@ import { selectGoals, selectGoalsLoaded, type GoalKind } from '../../state/goals
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Loading } from '../../ui/content/Loading';
 import { AccessNotice } from '../../ui/reminders/AccessNotice';
 import { ReminderRow } from '../../ui/reminders/ReminderRow';
 import { Screen } from '../../ui/Screen';
@@ -29,7 +30,7 @@ function Offer({ kind, onStart }: { kind: GoalKind; onStart(): void }): ReactEle
 }
 
 export function GoalsScreen(): ReactElement {
-  const { t } = useTranslation(['goals', 'common']);
+  const { t } = useTranslation('goals');
   const goals = useAppSelector(selectGoals);
   const loaded = useAppSelector(selectGoalsLoaded);
   const [form, setForm] = useState<GoalKind>();
@@ -41,7 +42,7 @@ export function GoalsScreen(): ReactElement {
   if (!loaded) {
     return (
       <Screen title={t('title')}>
-        <Text centered>{t('common:loading')}</Text>
+        <Loading />
       </Screen>
     );
   }

@@ -6,6 +6,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { createCollection } from '../../state/collections';
 import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../../ui/Button';
+import { Loading } from '../../ui/content/Loading';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { contentStyles } from '../../ui/Screen';
@@ -18,7 +19,7 @@ export function CollectionList(): ReactElement {
   const navigation = useNavigation();
   const all = useCollections();
   const [naming, setNaming] = useState(false);
-  if (!all) return <EmptyState icon="albums-outline" message={t('common:loading')} />;
+  if (!all) return <Loading />;
   return (
     <>
       <FlatList

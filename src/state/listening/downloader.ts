@@ -15,7 +15,7 @@ import {
   transferMoved,
 } from './downloads';
 
-export type DownloadOutcome = 'done' | 'failed' | 'cancelled' | 'onlineOnly' | 'offline' | 'lowStorage';
+type DownloadOutcome = 'done' | 'failed' | 'cancelled' | 'onlineOnly' | 'offline' | 'lowStorage';
 
 /** Downloads leave this much free, so that places and notes can still be saved. */
 const RESERVE_BYTES = 100_000_000;

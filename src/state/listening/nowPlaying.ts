@@ -14,7 +14,7 @@ export interface Heard {
   durationSec: number;
 }
 
-export interface NowPlaying {
+interface NowPlaying {
   /** The queue's item that is in the player. */
   item?: Heard;
   /** A drill is in the player instead. */

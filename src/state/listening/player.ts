@@ -3,7 +3,7 @@ import type { AppThunk } from '../types';
 import type * as engine from './engine';
 import { playerChanged } from './nowPlaying';
 
-export type Engine = typeof engine;
+type Engine = typeof engine;
 
 export const loadEngine = (): Promise<Engine> => import('./engine');
 

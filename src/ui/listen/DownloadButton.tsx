@@ -36,7 +36,7 @@ export function DeleteDownloadButton({ id, title, icon }: DeleteProps): ReactEle
     <>
       <IconButton
         icon={icon}
-        label={t(`downloads.actions.${done ? 'done' : 'queued'}`, { title })}
+        label={t(`downloads.actions.${done ? 'done' : 'cancel'}`, { title })}
         testID={`delete-download-${id}`}
         onPress={done ? () => setAsking(true) : remove}
       />

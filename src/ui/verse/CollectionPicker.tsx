@@ -7,6 +7,7 @@ import { foldLatin } from '../../domain/text/fold';
 import { createCollection, setCollected, type Collection } from '../../state/collections';
 import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../Button';
+import { Loading } from '../content/Loading';
 import { Icon } from '../Icon';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
@@ -22,12 +23,12 @@ const FEW = 8;
 const AT_ONCE = 20;
 
 export function CollectionPicker({ verse }: { verse: VerseId }): ReactElement {
-  const { t } = useTranslation(['saved', 'common']);
+  const { t } = useTranslation('saved');
   const all = useCollections();
   const [creating, setCreating] = useState(false);
   const [query, setQuery] = useState('');
   const [drawn, setDrawn] = useState(AT_ONCE);
-  if (!all) return <Text centered>{t('common:loading')}</Text>;
+  if (!all) return <Loading />;
   if (creating || all.length === 0)
     return <NewCollection verse={verse} onCreated={() => setCreating(false)} />;
 

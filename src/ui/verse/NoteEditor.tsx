@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { countCharacters } from '../../domain/text/characters';
 import { NOTE_LIMIT } from '../../state/notes';
+import { Loading } from '../content/Loading';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
@@ -11,11 +12,11 @@ import { TOUCH } from '../theme/theme';
 import type { NoteEditing } from './useNoteEditing';
 
 export function NoteEditor({ editing }: { editing: NoteEditing }): ReactElement {
-  const { t } = useTranslation(['saved', 'common']);
+  const { t } = useTranslation('saved');
   // A fixed height keeps the counter and any error in sight above the keyboard.
   const height = useWindowDimensions().height / 4;
   const { note, text, error, question, type, ask } = editing;
-  if (note === undefined) return <Text centered>{t('common:loading')}</Text>;
+  if (note === undefined) return <Loading />;
   if (question) return <Text centered>{t(`note.${question}Question`)}</Text>;
   return (
     <View>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
+import { Loading } from '../content/Loading';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
 
@@ -16,7 +17,7 @@ interface Props {
 export function NothingSaved({ icon, message, loading }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (loading) return <EmptyState icon={icon} message={t('loading')} />;
+  if (loading) return <Loading />;
   return (
     <EmptyState icon={icon} message={message}>
       <Button

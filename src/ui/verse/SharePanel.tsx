@@ -14,6 +14,7 @@ import {
   type Passage,
 } from '../../domain/saved/passage';
 import { Button } from '../Button';
+import { Loading } from '../content/Loading';
 import { IconButton } from '../IconButton';
 import { LoadFailed } from '../LoadFailed';
 import { Notice } from '../Notice';
@@ -34,7 +35,7 @@ export function SharePanel({ verse, onDone }: { verse: VerseId; onDone(): void }
   // A fixed height keeps the buttons under the finger while the passage grows.
   const height = useWindowDimensions().height * 0.36;
   if (retry) return <LoadFailed retry={retry} />;
-  if (!longest) return <Text centered>{t('common:loading')}</Text>;
+  if (!longest) return <Loading />;
 
   const passage = longest.slice(0, count);
   const sendPicture = async (): Promise<ShareOutcome> => {
