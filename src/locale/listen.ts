@@ -2,7 +2,7 @@
 export const listen = {
   library: {
     shelves: { recitation: 'Učenje', lecture: 'Predavanja', series: 'Serijali', ilahija: 'Ilahije' },
-    search: 'Traži po naslovu ili imenu',
+    search: 'Traži snimak',
     reciter: 'Učač',
     chooseReciter: 'Izaberi učača',
     noMatch: 'Ništa ne odgovara pretrazi. Pokušaj s kraćim pojmom ili u drugoj kartici.',

@@ -52,7 +52,6 @@ function Verses({ surah }: { surah: Surah }): ReactElement {
       renderItem={renderVerse}
       ListHeaderComponent={hasBasmalaHeading(surah) ? Basmala : undefined}
       initialNumToRender={FIRST_DRAWN}
-      maxToRenderPerBatch={FIRST_DRAWN}
       windowSize={7}
       contentContainerStyle={contentStyles.list}
     />
