@@ -3,7 +3,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { loadFont } from '../device/fonts';
 import { LINK_PREFIX } from '../domain/links';
-import { preloadReader, preloadView } from '../screens/reader/preload';
+import { preloadReader } from '../screens/reader/preload';
 import { selectSettled } from '../state/storage/subject';
 import type { AppStore } from '../state/types';
 import { whenState } from '../state/watch';
@@ -11,8 +11,6 @@ import type { OnDemand } from '../ui/onDemand';
 import type { ReaderParams, ScreenName } from '../ui/routes';
 import { linking } from './links';
 import { routes } from './routes/all';
-
-const IDLE_MS = 1000;
 
 async function preloadFirstScreen(store: AppStore): Promise<void> {
   const url = (await Linking.getInitialURL()) ?? '';
@@ -23,13 +21,17 @@ async function preloadFirstScreen(store: AppStore): Promise<void> {
     await whenState(store, selectSettled);
     return preloadReader(store.getState(), first.params as ReaderParams);
   }
-  setTimeout(() => preloadView(store.getState()).catch(() => undefined), IDLE_MS);
   await (routes[first?.name as ScreenName]?.component as Partial<OnDemand<object>> | undefined)?.preload?.();
 }
 
 export async function prepare(store: AppStore): Promise<true> {
   // Whatever fails here is asked for again, with a message, by the screen that needs it.
-  await Promise.allSettled([loadFont('Hafs'), loadFont('Icons'), preloadFirstScreen(store)]);
+  await Promise.allSettled([
+    loadFont('Hafs'),
+    loadFont('Icons'),
+    loadFont('Ornaments'),
+    preloadFirstScreen(store),
+  ]);
   await whenState(store, selectSettled);
   return true;
 }

@@ -14,8 +14,3 @@ export async function preloadReader(state: RootState, params: ReaderParams): Pro
   const page = 'page' in entry ? entry.page : pageOf(entry.verse);
   await Promise.all([preloadPage(page, view), view === 'mushaf' && MushafView.preload()]);
 }
-
-/** For an app that started elsewhere: has the user's view ready before the first tap. */
-export async function preloadView(state: RootState): Promise<void> {
-  if (selectReadingSettings(state).view === 'mushaf') await MushafView.preload();
-}

@@ -1,6 +1,7 @@
 // A surah in the index or among search results: number, names, length and origin.
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import ornaments from '../../../generated/ornaments/characters.json';
 import type { Surah, VerseId } from '../../domain/quran/verses';
 import { i18n } from '../../locale/i18n';
 import { QuranText } from '../quran/QuranText';
@@ -8,7 +9,6 @@ import { StarBadge } from '../StarBadge';
 import { Text } from '../Text';
 import { themedStyles, usePalette } from '../theme/theme';
 import { Touchable } from '../Touchable';
-import { OriginPictogram } from './OriginPictogram';
 
 interface Props {
   surah: Surah;
@@ -42,9 +42,14 @@ export const SurahRow = memo(function SurahRow({ surah, onOpen }: Props): ReactE
           </Text>
         </View>
       </View>
-      <View role="img" aria-label={i18n.t(meccan ? 'search:meccan' : 'search:medinan')}>
-        <OriginPictogram meccan={meccan} />
-      </View>
+      <Text
+        role="img"
+        aria-label={i18n.t(meccan ? 'search:meccan' : 'search:medinan')}
+        allowFontScaling={false}
+        style={styles.origin}
+      >
+        {meccan ? ornaments.kaaba : ornaments.mosque}
+      </Text>
     </Touchable>
   );
 });
@@ -69,5 +74,6 @@ const useStyles = themedStyles((palette) => ({
     columnGap: 8,
   },
   arabic: { marginVertical: -5, marginRight: -6 },
+  origin: { fontFamily: 'Ornaments', fontSize: 30, lineHeight: 30, includeFontPadding: false },
   meaning: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 }));
