@@ -1,4 +1,5 @@
 // In Jest an asset is its path, so the real generated file is read from disk.
-import { readFile } from 'node:fs/promises';
+// The read blocks: one that ended between a test's steps would render outside `act`.
+import { readFileSync } from 'node:fs';
 
-export const readDataFile = async (path: string) => JSON.parse(await readFile(path, 'utf8'));
+export const readDataFile = async (path: string) => JSON.parse(readFileSync(path, 'utf8'));
