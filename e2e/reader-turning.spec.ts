@@ -56,6 +56,30 @@ test('a long, fast swipe never skips a page', async ({ page }) => {
   await expectPlaces(page, ['str. 62']);
 });
 
+test('a swipe that catches a landing page turns one more', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/50', 50);
+  for (let swipes = 0; swipes < 4; swipes++)
+    await stroke(page, { x: 50, y: 400 }, { x: 340, y: 400 }, 'fling');
+  await expectPage(page, 54);
+  await expectPlaces(page, ['str. 54']);
+});
+
+test('a trackpad turns pages, also after a finger has', async ({ page }) => {
+  await openReader(page, '/kuran/stranica/50', 50);
+  await swipe(page, 'right');
+  await expectPage(page, 51);
+  await page.evaluate(() => Promise.all(document.getAnimations().map(({ finished }) => finished)));
+  await page.mouse.move(200, 400);
+  for (const [deltaX, number] of [
+    [-300, 52],
+    [-300, 53],
+    [300, 52],
+  ]) {
+    await page.mouse.wheel(deltaX, 0);
+    await expectPage(page, number);
+  }
+});
+
 test('thirty quick key presses turn thirty pages of one place', async ({ page }) => {
   await openReader(page, '/kuran/stranica/50', 50);
   for (let press = 0; press < 30; press++) await page.keyboard.press('ArrowLeft');

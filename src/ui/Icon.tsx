@@ -6,8 +6,11 @@ import { themedStyles } from './theme/theme';
 
 export type IconName = keyof typeof glyphs;
 
+const EM_SPACE = '\u2003';
+
 interface Props {
-  name: IconName;
+  /** Several are drawn in a row, each as far from the next as it is wide. */
+  name: IconName | IconName[];
   size?: number;
   color?: string;
   style?: TextStyle;
@@ -26,7 +29,10 @@ export function Icon({ name, size, color, style }: Props): ReactElement {
         style,
       ]}
     >
-      {String.fromCodePoint(glyphs[name])}
+      {[name]
+        .flat()
+        .map((one) => String.fromCodePoint(glyphs[one]))
+        .join(EM_SPACE)}
     </Text>
   );
 }

@@ -7,12 +7,13 @@ import { LAST_PAGE, toPage, type Page } from '../../domain/quran/pages';
 import { partOfPage } from '../../domain/quran/textParts';
 import { Pager } from './pager/Pager';
 import { useKhatmPages } from './useKhatmPages';
+import { useRestedLeaf } from './useRestedLeaf';
 import { useSession, useSessionState } from './useSession';
 
 interface Props {
   pagesPerLeaf: number;
   width: number;
-  renderLeaf(first: Page, current: boolean): ReactNode;
+  renderLeaf(first: Page, rested: boolean): ReactNode;
 }
 
 /** How many pages ahead the data is fetched. */
@@ -23,6 +24,7 @@ export function Leaves({ pagesPerLeaf, width, renderLeaf }: Props): ReactElement
   const index = useSessionState(({ page }) => Math.floor((page - 1) / pagesPerLeaf));
   const reading = useSessionState(({ mode }) => mode === 'read');
   const zoomed = useSessionState((state) => state.zoomed);
+  const restedLeaf = useRestedLeaf(index);
   const focused = useIsFocused();
   const firstOf = (leaf: number): Page => (leaf * pagesPerLeaf + 1) as Page;
   const first = firstOf(index);
@@ -56,7 +58,7 @@ export function Leaves({ pagesPerLeaf, width, renderLeaf }: Props): ReactElement
       onSlide={session.slid}
       onTurn={(leaf) => session.turnTo(firstOf(leaf))}
       // Under another screen nothing can be measured, so a page there must not grow.
-      renderLeaf={(leaf, current) => renderLeaf(firstOf(leaf), current && focused)}
+      renderLeaf={(leaf) => renderLeaf(firstOf(leaf), leaf === restedLeaf && focused)}
     />
   );
 }

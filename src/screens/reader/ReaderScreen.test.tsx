@@ -2,20 +2,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { renderApp } from '../../app/testing/renderApp';
-import { boxParts } from '../../device/mushafPages';
-import { loadVerse, textParts } from '../../device/quranText';
-import { partOfPage } from '../../domain/quran/textParts';
+import { loadVerse } from '../../device/quranText';
 import { verseAt, verseKey } from '../../domain/quran/verses';
 import { selectPlaces } from '../../state/places';
 
 const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
 const places = (store) => selectPlaces(store.getState(), 'read').map(({ verse }) => verseKey(verse));
 
-beforeAll(async () => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  // A file that is read during a test would render outside `act`.
-  await Promise.all([textParts, boxParts].map(({ load }) => load(partOfPage(50))));
-});
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 test('the text view shows a verse with its translation, and a turned page is there after a restart', async () => {
   const { storage, unmount } = await renderApp('/kuran/stranica/50');

@@ -21,6 +21,8 @@ export interface SessionState {
   /** Whether the mushaf shows the selected verse's panel. */
   explained: boolean;
   menu: Pick<VerseMenuProps, 'verse' | 'action'> | undefined;
+  /** Whether the reader has stayed on the page, scrolled it or opened it on purpose. */
+  rested: boolean;
   barsHidden: boolean;
   zoomed: boolean;
 }
@@ -30,7 +32,9 @@ export interface Session {
   subscribe(listener: () => void): () => void;
   /** Changes what is shown, and leaves the place alone. */
   set(
-    changes: Partial<Pick<SessionState, 'selected' | 'explained' | 'menu' | 'barsHidden' | 'zoomed'>>,
+    changes: Partial<
+      Pick<SessionState, 'selected' | 'explained' | 'menu' | 'rested' | 'barsHidden' | 'zoomed'>
+    >,
   ): void;
   /** The verse at which a page opens: where it was left, or else its first. */
   topOf(page: Page): VerseId;
@@ -56,7 +60,7 @@ export interface Session {
   recited(verse: VerseId): void;
 }
 
-type Position = Omit<SessionState, 'menu' | 'barsHidden' | 'zoomed'>;
+type Position = Omit<SessionState, 'menu' | 'rested' | 'barsHidden' | 'zoomed'>;
 
 function positionAt(store: AppStore, entry: Entry): Position {
   if ('verse' in entry) {
@@ -80,6 +84,7 @@ export function createSession(store: AppStore, first: Entry): Session {
   let state: SessionState = {
     ...positionAt(store, first),
     menu: undefined,
+    rested: true,
     barsHidden: false,
     zoomed: false,
   };
@@ -97,9 +102,9 @@ export function createSession(store: AppStore, first: Entry): Session {
       // Only the neighbours keep their scroll position; a page further away starts afresh.
       tops.set(state.page, state.verse);
       for (const page of tops.keys()) if (Math.abs(page - changes.page) > 1) tops.delete(page);
-      changes = { selected: undefined, zoomed: false, sought: undefined, ...changes };
+      changes = { selected: undefined, zoomed: false, sought: undefined, rested: false, ...changes };
     }
-    state = { ...state, ...changes };
+    state = { ...state, ...changes, ...(changes.sought && { rested: true }) };
     for (const listener of listeners) listener();
   }
 
@@ -173,7 +178,8 @@ export function createSession(store: AppStore, first: Entry): Session {
     slid: () => void (slidAt = performance.now()),
     stillFor: () => performance.now() - slidAt,
     scrolledTo(verse) {
-      if (pageOf(verse) === state.page && verse !== state.verse) moveTo(verse);
+      if (pageOf(verse) === state.page && (verse !== state.verse || !state.rested))
+        moveTo(verse, { rested: true });
     },
     select,
     tap: (verse) =>

@@ -97,6 +97,6 @@ export function ReadingSettingsForm(): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   preview: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: 20, backgroundColor: palette.well },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   swatch: { alignItems: 'center', borderRadius: 22, borderWidth: 2, borderColor: palette.text },
 }));

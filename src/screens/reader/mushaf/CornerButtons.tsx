@@ -1,19 +1,17 @@
 // The round buttons on the frame's top corners: the translation of the page's top verse, and its bookmark.
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { pageRange, type Page } from '../../../domain/quran/pages';
 import { reader } from '../../../locale/reader';
 import { useAppDispatch } from '../../../state/hooks';
 import { toggleBookmark } from '../../../state/verseMarks';
 import { Icon, type IconName } from '../../../ui/Icon';
-import { themedStyles, usePalette } from '../../../ui/theme/theme';
+import { themedStyles } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useSession } from '../useSession';
 import { useVerseMarks } from '../useVerseMarks';
 
 export const CornerButtons = memo(function CornerButtons({ page }: { page: Page }): ReactElement {
   const styles = useStyles();
-  const { accentInk } = usePalette();
   const session = useSession();
   const dispatch = useAppDispatch();
   const { first } = pageRange(page);
@@ -26,9 +24,7 @@ export const CornerButtons = memo(function CornerButtons({ page }: { page: Page 
     onPress: () => void,
   ): ReactElement => (
     <Touchable aria-label={label} onPress={onPress} style={[styles.target, styles[side]]}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={15} color={accentInk} />
-      </View>
+      <Icon name={icon} style={styles.disc} />
     </Touchable>
   );
   return (
@@ -51,11 +47,14 @@ const useStyles = themedStyles((palette) => ({
   disc: {
     width: 30,
     height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: 15,
     borderWidth: 1.5,
     borderColor: palette.accentInk,
     backgroundColor: palette.paper,
+    color: palette.accentInk,
+    fontSize: 15,
+    lineHeight: 27,
+    textAlign: 'center',
   },
 }));

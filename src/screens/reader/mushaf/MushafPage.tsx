@@ -1,5 +1,5 @@
 // A mushaf page in its rounded frame. It scrolls when its space is short, keeping the chosen verse in sight.
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import {
   Pressable,
   ScrollView,
@@ -19,35 +19,35 @@ import { i18n } from '../../../locale/i18n';
 import { themedStyles } from '../../../ui/theme/theme';
 import { useLoaded } from '../../../ui/useLoaded';
 import { FRAME_FOOT, FRAME_HEAD, FRAME_MARGIN, type MushafLayout } from '../layout';
-import { useRested } from '../useRested';
+import { uprightStyle } from '../pager/scrolling';
 import { useSession, useSessionState } from '../useSession';
+import { useSought } from '../useSought';
 import { CornerButtons } from './CornerButtons';
 import { PageImage } from './PageImage';
 
 interface Props {
   page: Page;
-  current: boolean;
+  rested: boolean;
   layout: MushafLayout;
+  /** Less than the page's height when the space is short, or the verse's panel is open. */
+  visibleHeight: number;
 }
 
 /** Under this width the frame's head has room for the surah alone. */
 const NARROW = 330;
 
-export function MushafPage({ page, current, layout }: Props): ReactElement {
+export function MushafPage({ page, rested, layout, visibleHeight }: Props): ReactElement {
   const styles = useStyles();
   const session = useSession();
   const zoomed = useSessionState((state) => state.zoomed);
-  const sought = useSessionState((state) => (current ? state.sought : undefined));
+  const sought = useSought(page);
   const boxes = useLoaded(partOfPage(page), boxParts.load, boxParts.peek).value?.[page];
-  const chosen = useSessionState((state) => current && state.selected !== undefined);
-  const rested = useRested(current, chosen || sought !== undefined);
   const { first } = pageRange(page);
 
   const scale = layout.image.width / IMAGE_WIDTH;
   const imageTop = (layout.page.height - layout.image.height + FRAME_HEAD - FRAME_FOOT) / 2;
   const scroller = useRef<ScrollViewInstance>(null);
   const scrolled = useRef(0);
-  const [visibleHeight, setVisibleHeight] = useState(layout.page.height);
 
   const reveal = useEffectEvent(() => {
     const lines = boxes?.filter(({ verse }) => verse === session.topOf(page)) ?? [];
@@ -89,10 +89,6 @@ export function MushafPage({ page, current, layout }: Props): ReactElement {
       onScroll={onScroll}
       onScrollEndDrag={onScroll}
       onMomentumScrollEnd={onScroll}
-      onLayout={({ nativeEvent }) =>
-        nativeEvent.layout.height > 0 &&
-        setVisibleHeight(Math.min(nativeEvent.layout.height, layout.page.height))
-      }
       style={[styles.scroller, { width: layout.page.width }]}
     >
       <Pressable
@@ -115,7 +111,7 @@ export function MushafPage({ page, current, layout }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  scroller: { flexGrow: 0 },
+  scroller: { flexGrow: 0, ...uprightStyle },
   page: {
     alignItems: 'center',
     justifyContent: 'space-between',

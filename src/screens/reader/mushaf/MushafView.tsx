@@ -1,5 +1,5 @@
 // The mushaf view: page images, with the translation in a panel or beside them.
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Page } from '../../../domain/quran/pages';
 import { useAppSelector } from '../../../state/hooks';
@@ -15,21 +15,21 @@ import { VersePanel } from './VersePanel';
 
 interface LeafProps {
   first: Page;
-  current: boolean;
+  rested: boolean;
   layout: MushafLayout;
+  visibleHeight: number;
 }
 
-const Leaf = memo(function Leaf({ first, current, layout }: LeafProps): ReactElement {
+const Leaf = memo(function Leaf({ first, ...props }: LeafProps): ReactElement {
+  const { kind } = props.layout;
   const session = useSession();
   return (
     <View style={styles.leaf}>
       {/* Beside the pages, not around them: iOS does not scroll a view inside one that is being pressed. */}
       <Pressable accessible={false} tabIndex={-1} onPress={session.tapOutside} style={styles.backdrop} />
-      <MushafPage page={first} current={current} layout={layout} />
-      {layout.kind === 'spread' && (
-        <MushafPage page={(first + 1) as Page} current={current} layout={layout} />
-      )}
-      {layout.kind === 'beside' && <PageTranslation page={first} current={current} />}
+      <MushafPage page={first} {...props} />
+      {kind === 'spread' && <MushafPage page={(first + 1) as Page} {...props} />}
+      {kind === 'beside' && <PageTranslation page={first} />}
     </View>
   );
 });
@@ -39,6 +39,7 @@ export function MushafView({ space, actions }: { space: Size; actions: FooterAct
   const shown = useAppSelector((state) => selectReadingSettings(state).shown);
   const layout = useMemo(() => mushafLayout(space, window, shown), [space, window, shown]);
   const pagesPerLeaf = layout.kind === 'spread' ? 2 : 1;
+  const [visibleHeight, setVisibleHeight] = useState(space.height);
   const barsHidden = useSessionState((state) => state.barsHidden);
   const inPanel = useSessionState(({ selected, explained }) =>
     explained && layout.kind !== 'beside' ? selected : undefined,
@@ -46,11 +47,18 @@ export function MushafView({ space, actions }: { space: Size; actions: FooterAct
 
   return (
     <>
-      <Zoomable key={space.width}>
+      <Zoomable
+        key={space.width}
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.height > 0 && setVisibleHeight(nativeEvent.layout.height)
+        }
+      >
         <Leaves
           pagesPerLeaf={pagesPerLeaf}
           width={space.width}
-          renderLeaf={(first, current) => <Leaf first={first} current={current} layout={layout} />}
+          renderLeaf={(first, rested) => (
+            <Leaf first={first} rested={rested} layout={layout} visibleHeight={visibleHeight} />
+          )}
         />
       </Zoomable>
       {inPanel ? (

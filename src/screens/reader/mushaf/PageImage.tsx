@@ -1,7 +1,7 @@
 // A page's image, tinted by the theme, over its verses' areas.
 import { Image } from 'expo-image';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps, type ViewInstance } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type ViewInstance } from 'react-native';
 import { pageImage } from '../../../device/mushafPages';
 import { textParts, verseInPart } from '../../../device/quranText';
 import { IMAGE_WIDTH, verseAtPoint, type VerseBox } from '../../../domain/quran/mushaf';
@@ -81,21 +81,23 @@ export const PageImage = memo(function PageImage({ page, size, boxes, live }: Pr
       {failed ? (
         <LoadFailed retry={() => setFailed(false)} />
       ) : (
-        <View aria-hidden style={styles.ink}>
-          <Image
-            source={pageImage(page)}
-            tintColor={ink}
-            contentFit="contain"
-            // It is bundled, and has to stay sharp when zoomed.
-            cachePolicy="none"
-            allowDownscaling={false}
-            loading="eager"
-            accessible={false}
-            alt=""
-            onError={() => setFailed(true)}
-            style={size}
-          />
-        </View>
+        <Image
+          aria-hidden
+          source={pageImage(page)}
+          // In a browser only a placeholder is in the first frame; the source follows a render later.
+          placeholder={Platform.OS === 'web' ? pageImage(page) : undefined}
+          placeholderContentFit="contain"
+          tintColor={ink}
+          contentFit="contain"
+          // It is bundled, and has to stay sharp when zoomed.
+          cachePolicy="none"
+          allowDownscaling={false}
+          loading="eager"
+          accessible={false}
+          alt=""
+          onError={() => setFailed(true)}
+          style={[size, styles.ink]}
+        />
       )}
     </Pressable>
   );

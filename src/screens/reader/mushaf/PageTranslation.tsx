@@ -12,9 +12,11 @@ import { IconButton } from '../../../ui/IconButton';
 import { LoadFailed } from '../../../ui/LoadFailed';
 import { themedStyles, usePalette } from '../../../ui/theme/theme';
 import { useLoaded } from '../../../ui/useLoaded';
+import { uprightStyle } from '../pager/scrolling';
 import { SajdaLabel, Translation } from '../Translation';
 import { useHighlighted } from '../useHighlighted';
-import { useSession, useSessionState } from '../useSession';
+import { useSession } from '../useSession';
+import { useSought } from '../useSought';
 
 const Line = memo(function Line({ verse, text }: { verse: VerseId; text: string }): ReactElement {
   const styles = useStyles();
@@ -52,24 +54,24 @@ const Line = memo(function Line({ verse, text }: { verse: VerseId; text: string 
   );
 });
 
-export function PageTranslation({ page, current }: { page: Page; current: boolean }): ReactElement {
+export function PageTranslation({ page }: { page: Page }): ReactElement {
   const styles = useStyles();
   const session = useSession();
   const { value: part, retry } = useLoaded(partOfPage(page), textParts.load, textParts.peek);
-  const sought = useSessionState((state) => (current ? state.sought : undefined));
+  const sought = useSought(page);
   const scroller = useRef<ScrollViewInstance>(null);
   const nodes = useRef(new Map<VerseId, ViewInstance>());
   const scrolled = useRef(0);
 
   useEffect(() => {
-    const node = current && nodes.current.get(session.topOf(page));
+    const node = session.getState().page === page && nodes.current.get(session.topOf(page));
     if (!node || !scroller.current) return;
     const lowest = node.offsetTop + node.offsetHeight - scroller.current.offsetHeight;
     scroller.current.scrollTo({
       y: Math.min(node.offsetTop, Math.max(scrolled.current, lowest)),
       animated: false,
     });
-  }, [session, page, current, sought, part]);
+  }, [session, page, sought, part]);
 
   return (
     <ScrollView
@@ -91,7 +93,7 @@ export function PageTranslation({ page, current }: { page: Page; current: boolea
 }
 
 const useStyles = themedStyles((palette) => ({
-  column: { flex: 1, maxWidth: 640 },
+  column: { flex: 1, maxWidth: 640, ...uprightStyle },
   content: { padding: 10 },
   surah: { padding: 10, color: palette.accentInk, fontSize: 18, fontWeight: '700' },
   line: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: 10 },

@@ -1,6 +1,8 @@
 // Turns leaves in a mushaf's direction: the first is rightmost. Only the current leaf and its neighbours exist.
 import {
   useDeferredValue,
+  useEffect,
+  useEffectEvent,
   useLayoutEffect,
   useRef,
   useState,
@@ -8,7 +10,8 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
-import { neighbourProps, pagerCellStyle, pagerProps, snapStyle } from './scrolling';
+import { neighbourProps, pagerCellStyle, pagerProps, stripStyle } from './scrolling';
+import { followSwipes } from './swipes';
 
 interface Props {
   count: number;
@@ -19,7 +22,7 @@ interface Props {
   locked: boolean;
   onSlide(): void;
   onTurn(index: number): void;
-  renderLeaf(index: number, current: boolean): ReactNode;
+  renderLeaf(index: number): ReactNode;
 }
 
 /** A leaf counts as turned this near its resting place, so that a peek at the next one is no turn. */
@@ -32,10 +35,6 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
   const showing = useRef<number>(undefined);
   // Until a jump has landed, scroll events still tell of the old offset.
   const jumping = useRef(true);
-  // A long, fast swipe overshoots the leaf that it turns to, so until it is over nothing beyond that one snaps.
-  const [glide, setGlide] = useState<{ to: number; beyond: number }>();
-  const snaps = (leaf: number): boolean =>
-    Math.abs(leaf - index) <= 1 && !(glide?.to === index && glide.beyond === leaf);
 
   useLayoutEffect(() => {
     if (showing.current === index) return;
@@ -44,26 +43,29 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
     scroller.current?.scrollTo({ x: offsetOf(index), animated: false });
   });
 
+  const onSwipe = useEffectEvent((leaves: number) => onTurn(index + leaves));
+  useEffect(() => {
+    if (!locked) return followSwipes(scroller.current!, width, { onSlide, onTurn: onSwipe });
+  }, [locked, width, onSlide]);
+
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
     // A hidden or rotating view reports offsets that the user did not cause.
     if (Math.abs(layoutMeasurement.width - width) > 1) return;
     onSlide();
     const position = count - 1 - contentOffset.x / width;
     const distance = Math.abs(position - showing.current!);
-    if (distance * width < 1) setGlide(undefined);
     if (distance < 1 - ARRIVED) jumping.current = false;
     else if (!jumping.current) {
       const to = Math.round(position);
-      setGlide({ to, beyond: to + Math.sign(to - showing.current!) });
       showing.current = to;
       onTurn(to);
     }
   };
 
-  // The leaves hear of a turn, and new neighbours render, after the paint, in slices that input can interrupt.
+  // New neighbours render after the paint, in slices that input can interrupt.
   const settled = useDeferredValue(index, -Infinity);
-  const leaves = [index + 2, index + 1, index, index - 1, index - 2].filter(
-    (leaf) => leaf >= 0 && leaf < count,
+  const leaves = [index + 1, index, index - 1].filter(
+    (leaf) => leaf === index || (Math.abs(leaf - settled) <= 1 && leaf >= 0 && leaf < count),
   );
 
   return (
@@ -75,9 +77,8 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
       scrollEnabled={!locked}
       showsHorizontalScrollIndicator={false}
       contentOffset={opening}
-      contentContainerStyle={{ width: count * width }}
+      contentContainerStyle={[stripStyle, { width: count * width }]}
       scrollEventThrottle={16}
-      onTouchStart={() => setGlide(undefined)}
       // A pager that mounted under another screen could not scroll to its leaf until now.
       onLayout={() => jumping.current && scroller.current?.scrollTo({ x: offsetOf(index), animated: false })}
       onScroll={onScroll}
@@ -88,9 +89,9 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
         <View
           key={leaf}
           {...(leaf !== index && leaf !== settled && neighbourProps)}
-          style={[styles.cell, snaps(leaf) && snapStyle, { left: offsetOf(leaf), width }]}
+          style={[styles.cell, { left: offsetOf(leaf), width }]}
         >
-          {(leaf === index || Math.abs(leaf - settled) <= 1) && renderLeaf(leaf, leaf === settled)}
+          {renderLeaf(leaf)}
         </View>
       ))}
     </ScrollView>

@@ -1,5 +1,5 @@
 // Lets two fingers zoom its content, and one finger pan it while it is zoomed.
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import {
   Animated,
   PanResponder,
@@ -7,6 +7,7 @@ import {
   View,
   type GestureResponderEvent,
   type PanResponderInstance,
+  type ViewProps,
 } from 'react-native';
 import type { Session } from '../session';
 import { useSession, useSessionState } from '../useSession';
@@ -73,7 +74,7 @@ function createGesture(session: Session): Gesture {
   return { responder, scale, shift, reset: () => apply(UNZOOMED) };
 }
 
-export function Zoomable({ children }: { children: ReactNode }): ReactElement {
+export function Zoomable({ onLayout, children }: Pick<ViewProps, 'onLayout' | 'children'>): ReactElement {
   const session = useSession();
   const { responder, scale, shift, reset } = useMemo(() => createGesture(session), [session]);
   const zoomed = useSessionState((state) => state.zoomed);
@@ -81,7 +82,7 @@ export function Zoomable({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => () => session.set({ zoomed: false }), [session]);
 
   return (
-    <View {...responder.panHandlers} style={styles.space}>
+    <View {...responder.panHandlers} onLayout={onLayout} style={styles.space}>
       <Animated.View
         style={[styles.content, { transform: [{ translateX: shift.x }, { translateY: shift.y }, { scale }] }]}
       >

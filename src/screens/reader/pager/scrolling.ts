@@ -3,8 +3,10 @@ import type { ScrollViewInstance, ScrollViewProps, ViewProps, ViewStyle } from '
 
 export const pagerProps: ScrollViewProps = { pagingEnabled: true };
 export const pagerCellStyle: ViewStyle = {};
-/** For a leaf at which a swipe may come to rest. */
-export const snapStyle: ViewStyle = {};
+/** For the row that holds the leaves. */
+export const stripStyle: ViewStyle = {};
+/** For a scroll view on a leaf: leaves sideways swipes to the pager. */
+export const uprightStyle: ViewStyle = {};
 /** Keeps screen readers and the keyboard out of a neighbouring leaf. */
 export const neighbourProps: ViewProps = { 'aria-hidden': true };
 

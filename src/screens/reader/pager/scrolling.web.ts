@@ -1,18 +1,25 @@
 // The same in CSS. `pagingEnabled` would let a hard fling skip a page.
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import type * as phone from './scrolling';
 
-const css = (style: Record<string, string>): ViewStyle => style;
+// Classes, not inline styles: swipes.web.ts overrides some of them for a while.
+const css = (style: Record<string, string>): ViewStyle => StyleSheet.create({ style }).style;
 
-// No `overscrollBehavior` here: a swipe past either end has to reach the body's, or Chrome takes it for Back.
-export const pagerProps: typeof phone.pagerProps = { style: css({ scrollSnapType: 'x mandatory' }) };
-export const pagerCellStyle = css({ contain: 'strict' });
-export const snapStyle = css({ scrollSnapAlign: 'start', scrollSnapStop: 'always' });
+// Snapping serves wheels and trackpads; swipes.web.ts follows fingers.
+export const uprightStyle = css({ touchAction: 'pan-y pinch-zoom' });
+// No `overscrollBehavior` here: a scroll past either end has to reach the body's, or Chrome takes it for Back.
+export const pagerProps: typeof phone.pagerProps = {
+  style: [uprightStyle, css({ scrollSnapType: 'x mandatory' })],
+};
+export const pagerCellStyle = css({ contain: 'strict', scrollSnapAlign: 'start', scrollSnapStop: 'always' });
+export const stripStyle = css({ willChange: 'transform', transform: 'translateX(0)' });
 // Tabbing into a neighbour would scroll it into view, and so turn the page.
 export const neighbourProps = { 'aria-hidden': true, inert: true } as typeof phone.neighbourProps;
 
 // The browser's own anchoring does nothing at the very top, which is where a page opens.
-export const anchoredProps: typeof phone.anchoredProps = { style: css({ overflowAnchor: 'none' }) };
+export const anchoredProps: typeof phone.anchoredProps = {
+  style: [uprightStyle, css({ overflowAnchor: 'none' })],
+};
 
 export const holdStill: typeof phone.holdStill = (scroller, height) => {
   const element = scroller as unknown as HTMLElement;

@@ -17,7 +17,7 @@ import {
   type ViewInstance,
 } from 'react-native';
 import { textParts, verseInPart } from '../../../device/quranText';
-import { pageOf, pageRange, type Page } from '../../../domain/quran/pages';
+import { pageRange, type Page } from '../../../domain/quran/pages';
 import { partOfPage, type TextPart } from '../../../domain/quran/textParts';
 import { surahOf, versesIn, type VerseId } from '../../../domain/quran/verses';
 import type { ReadingSettings } from '../../../state/readingSettings';
@@ -25,8 +25,8 @@ import { LoadFailed } from '../../../ui/LoadFailed';
 import { useLoaded } from '../../../ui/useLoaded';
 import { WIDE } from '../layout';
 import { anchoredProps, holdStill } from '../pager/scrolling';
-import { useRested } from '../useRested';
-import { useSession, useSessionState } from '../useSession';
+import { useSession } from '../useSession';
+import { useSought } from '../useSought';
 import { estimateHeight } from './estimate';
 import { grown, screenfulFrom } from './growth';
 import { PageEnd } from './PageEnd';
@@ -35,7 +35,7 @@ import { VerseBlock } from './VerseBlock';
 
 interface Props {
   page: Page;
-  current: boolean;
+  rested: boolean;
   /** Must not change in a way that moves the text, nor must `width`: give the page a new `key` instead. */
   settings: ReadingSettings;
   width: number;
@@ -45,7 +45,7 @@ interface Props {
 /** With no more than this of a verse left in view, its bar, the next verse is the one on top. */
 const BAR_ONLY = 64;
 
-function Verses({ page, current, settings, width, height, part }: Props & { part: TextPart }): ReactElement {
+function Verses({ page, rested, settings, width, height, part }: Props & { part: TextPart }): ReactElement {
   const session = useSession();
   const whole = pageRange(page);
   const beside = width >= WIDE && settings.shown === 'both';
@@ -62,16 +62,14 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
     const next = grown(drawn, whole, height / 2, heightOf);
     if (next) startTransition(() => setDrawn(next));
   });
-  const sought = useSessionState((state) =>
-    state.sought && pageOf(state.sought.verse) === page ? state.sought : undefined,
-  );
-  const [scrolled, setScrolled] = useState(false);
-  const rested = useRested(current, scrolled || sought !== undefined);
   useEffect(() => {
-    if (!current || !rested) return;
+    if (!rested) return;
     const timer = setTimeout(() => grow());
     return () => clearTimeout(timer);
-  }, [current, rested, drawn]);
+  }, [rested, drawn]);
+  // The buttons stay on a page that has been left, since taking them away would cost as much as adding them.
+  const [live, setLive] = useState(false);
+  if (rested && !live) setLive(true);
 
   const firstDrawn = useRef(drawn.first);
   useLayoutEffect(() => {
@@ -80,6 +78,7 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
     firstDrawn.current = drawn.first;
   }, [drawn.first]);
 
+  const sought = useSought(page);
   // A sought verse may not be drawn yet; then the scroll waits for the page to grow.
   const found = useRef(sought);
   useEffect(() => {
@@ -95,7 +94,6 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
     if (layoutMeasurement.height === 0 || !end) return;
     // On a phone an event can arrive after the page has grown, and its offset then points at an earlier verse.
     if (Math.abs(end.offsetTop + end.offsetHeight - contentSize.height) > 2) return;
-    setScrolled(true);
     const top = versesIn(drawn).find((verse) => {
       const node = nodes.current.get(verse);
       return node && node.offsetTop + node.offsetHeight - BAR_ONLY > contentOffset.y;
@@ -128,7 +126,7 @@ function Verses({ page, current, settings, width, height, part }: Props & { part
             {...verseInPart(part, verse)}
             settings={settings}
             beside={beside}
-            live={rested}
+            live={live}
           />
           {verse === whole.last && <PageEnd page={page} />}
         </View>

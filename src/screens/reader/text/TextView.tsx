@@ -22,8 +22,8 @@ export function TextView({ space, actions }: { space: Size; actions: FooterActio
       <Leaves
         pagesPerLeaf={1}
         width={space.width}
-        renderLeaf={(page, current) => (
-          <TextPage key={metrics} page={page} current={current} settings={settings} {...space} />
+        renderLeaf={(page, rested) => (
+          <TextPage key={metrics} page={page} rested={rested} settings={settings} {...space} />
         )}
       />
       <ReaderFooter view="text" pagesPerLeaf={1} {...actions} />

@@ -23,35 +23,38 @@ export function VerseActions({ verse, live }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { bookmarked, noted, collected } = useVerseMarks(verse);
 
-  const action = (icon: IconName, name: keyof typeof reader.actions, onPress: () => void): ReactElement =>
-    live ? (
-      // A page has up to 210 of these labels, too many to send through i18next's lookup.
-      <IconButton
-        icon={icon}
-        label={`${reader.actions[name]}, ajet ${refOf(verse).ayah}`}
-        onPress={onPress}
-      />
-    ) : (
-      <Icon name={icon} style={styles.icon} />
-    );
   const opens = (step: 'note' | 'collection' | 'share') => () =>
     session.set({ menu: { verse, action: step } });
+  const actions: [icon: IconName, name: keyof typeof reader.actions, onPress: () => void][] = [
+    ['play-outline', 'play', () => session.play(verse)],
+    ['share-social-outline', 'share', opens('share')],
+    [collected ? 'albums' : 'albums-outline', collected ? 'collected' : 'collect', opens('collection')],
+    [noted ? 'document-text' : 'document-text-outline', noted ? 'noted' : 'note', opens('note')],
+    [
+      bookmarked ? 'bookmark' : 'bookmark-outline',
+      bookmarked ? 'bookmarked' : 'bookmark',
+      () => dispatch(toggleBookmark(verse)),
+    ],
+  ];
 
   return (
     <VerseBar verse={verse}>
-      {action('play-outline', 'play', () => session.play(verse))}
-      {action('share-social-outline', 'share', opens('share'))}
-      {action(
-        collected ? 'albums' : 'albums-outline',
-        collected ? 'collected' : 'collect',
-        opens('collection'),
-      )}
-      {action(noted ? 'document-text' : 'document-text-outline', noted ? 'noted' : 'note', opens('note'))}
-      {action(bookmarked ? 'bookmark' : 'bookmark-outline', bookmarked ? 'bookmarked' : 'bookmark', () =>
-        dispatch(toggleBookmark(verse)),
+      {live ? (
+        actions.map(([icon, name, onPress], index) => (
+          // A page has up to 210 of these labels, too many to send through i18next's lookup.
+          <IconButton
+            key={index}
+            icon={icon}
+            label={`${reader.actions[name]}, ajet ${refOf(verse).ayah}`}
+            onPress={onPress}
+          />
+        ))
+      ) : (
+        <Icon name={actions.map(([icon]) => icon)} style={styles.icons} />
       )}
     </VerseBar>
   );
 }
 
-const styles = StyleSheet.create({ icon: { width: TOUCH, textAlign: 'center' } });
+// An icon is half as wide as its button, so the icons stand where the buttons will.
+const styles = StyleSheet.create({ icons: { paddingRight: TOUCH / 4 } });

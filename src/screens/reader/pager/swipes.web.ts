@@ -1,0 +1,85 @@
+// Follows a finger in the browser, and ends the swipe with one scroll and a compositor animation.
+// The browser's own fling overshoots the page, and wakes the main thread for each of some thirty frames.
+import type * as phone from './swipes';
+
+/** A finger that has moved less is still a tap. */
+const SLOP = 10;
+/** In px/ms. A faster finger turns the page however short its way was. */
+const FLICK = 0.3;
+/** A finger that has not moved for this long flicks nothing. */
+const RESTING_MS = 100;
+const LANDING = { duration: 240, easing: 'cubic-bezier(0.2, 0.7, 0.3, 1)' };
+
+interface Drag {
+  /** Limits a shift to one leaf each way, and to none past either end. */
+  limit(shift: number): number;
+  /** The shift that the finger has made, and the one at which it caught a landing page. */
+  travel: number;
+  caught: number;
+  speed: number;
+  at: number;
+}
+
+export const followSwipes: typeof phone.followSwipes = (pager, width, { onSlide, onTurn }) => {
+  const element = pager as unknown as HTMLElement;
+  const strip = element.firstElementChild as HTMLElement;
+  let pressed: PointerEvent | undefined;
+  let drag: Drag | undefined;
+  let landing: Animation | undefined;
+
+  function press(event: PointerEvent): void {
+    land(0);
+    if (event.pointerType !== 'mouse' && event.isPrimary) pressed = event;
+  }
+
+  function grab(at: number): Drag {
+    const caught = new DOMMatrix(getComputedStyle(strip).transform).e;
+    const least = -Math.min(width, strip.offsetWidth - width - element.scrollLeft);
+    const most = Math.min(width, element.scrollLeft);
+    landing?.cancel();
+    // Snapping would scroll against the shift.
+    element.style.scrollSnapType = 'none';
+    return { limit: (shift) => Math.max(least, Math.min(shift, most)), travel: 0, caught, speed: 0, at };
+  }
+
+  function move({ clientX, clientY, timeStamp: at }: PointerEvent): void {
+    if (!pressed) return;
+    const travel = clientX - pressed.clientX;
+    if (!drag && Math.abs(travel) < Math.max(SLOP, Math.abs(clientY - pressed.clientY))) return;
+    drag ??= grab(pressed.timeStamp);
+    drag = { ...drag, travel, speed: (travel - drag.travel) / Math.max(at - drag.at, 1), at };
+    strip.style.transform = `translateX(${drag.limit(drag.caught + travel)}px)`;
+    onSlide();
+  }
+
+  function lift({ timeStamp }: PointerEvent): void {
+    if (!drag) return land(0);
+    const { limit, travel, caught, speed, at } = drag;
+    const flicked = timeStamp - at < RESTING_MS && Math.abs(speed) > FLICK;
+    // A flick back toward where the finger came down calls the turn off.
+    const aim = flicked ? (speed * travel > 0 ? Math.sign(speed) * width : 0) : caught + travel;
+    land(Math.round(limit(aim) / width));
+  }
+
+  function land(leaves: number): void {
+    pressed = undefined;
+    if (!drag) return;
+    const left = drag.limit(drag.caught + drag.travel) - leaves * width;
+    drag = undefined;
+    strip.style.transform = '';
+    landing = strip.animate({ transform: [`translateX(${left}px)`, 'none'] }, LANDING);
+    landing.onfinish = () => (element.style.scrollSnapType = '');
+    if (leaves !== 0) onTurn(leaves);
+  }
+
+  const listening = new AbortController();
+  const { signal } = listening;
+  element.addEventListener('pointerdown', press, { signal });
+  element.addEventListener('pointermove', move, { signal });
+  element.addEventListener('pointerup', lift, { signal });
+  element.addEventListener('pointercancel', () => land(0), { signal });
+  return () => {
+    land(0);
+    listening.abort();
+  };
+};
