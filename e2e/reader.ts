@@ -54,11 +54,9 @@ export async function expectPage(page: Page, number: number) {
 export const nextFrame = (page: Page) =>
   page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
 
-/** The place is saved just after the first frame, so this waits for one more. */
 export async function openReader(page: Page, link: string, number: number) {
   await page.goto(link);
   await expectPage(page, number);
-  await nextFrame(page);
 }
 
 type Point = { x: number; y: number };

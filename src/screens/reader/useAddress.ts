@@ -1,6 +1,6 @@
 // Keeps the session and the Reader's link in step, so that a reload stays put and a new link is followed.
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { showAddress } from '../../device/address';
 import { pageParams } from '../../ui/quran/readerLink';
 import type { ReaderParams } from '../../ui/routes';
@@ -24,10 +24,8 @@ export function useAddress(
   const navigation = useNavigation<NavigationProp<{ Reader: ReaderParams }, 'Reader'>>();
   const latest = useRef<Address>({ scope, number, nacin });
 
-  useEffect(() => {
-    // The session already stands on its first entry. Saving that can follow the first frame.
-    setTimeout(session.savePlace);
-  }, [session]);
+  // Before the paint: a page that has been seen is a place that has been saved.
+  useLayoutEffect(() => session.savePlace(), [session]);
 
   const follow = useEffectEvent((linked: Address) => {
     if (same(linked, latest.current)) return;
