@@ -10,7 +10,7 @@ import { whenState } from '../state/watch';
 import type { OnDemand } from '../ui/onDemand';
 import type { ReaderParams, ScreenName } from '../ui/routes';
 import { linking } from './links';
-import { routes } from './routes/all';
+import { routes } from './routes';
 
 async function preloadFirstScreen(store: AppStore): Promise<void> {
   const url = (await Linking.getInitialURL()) ?? '';

@@ -1,6 +1,6 @@
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { linking } from './links';
-import { routes } from './routes/all';
+import { routes } from './routes';
 import { screenLinks } from './testing/screenLinks';
 
 test('the links that the walk and the benchmark follow reach every screen', () => {

@@ -2,7 +2,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../ui/Icon';
 import type { TabName } from '../ui/routes';
-import { routes } from './routes/all';
+import { routes } from './routes';
 
 export const tabIcons: Record<TabName, IconName> = {
   Home: 'home-outline',

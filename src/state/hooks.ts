@@ -14,10 +14,3 @@ export function useRecord<T>(records: Records<T>, id: string): T | null | undefi
   useEffect(() => void dispatch(records.load(id)), [dispatch, records, id]);
   return useAppSelector((state) => records.select(state, id));
 }
-
-/** Lists which records exist, without reading them: undefined while it loads. */
-export function useRecordIds<T>(records: Records<T>): Readonly<Record<string, true>> | undefined {
-  const dispatch = useAppDispatch();
-  useEffect(() => void dispatch(records.list()), [dispatch, records]);
-  return useAppSelector(records.selectIds);
-}
