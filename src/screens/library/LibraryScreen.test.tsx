@@ -6,6 +6,9 @@ import { progressSaved } from '../../state/listening/progress';
 import { catalog, publish, talk } from '../../state/listening/testing/listening';
 import { reciteFrom } from '../../state/recitation';
 
+// Lists and the navigator update on timers, which would otherwise fire between a test's steps.
+beforeEach(() => jest.useFakeTimers());
+
 test('a library with no recordings says so', async () => {
   publish({ ...catalog, series: [], audio: [] });
   await renderApp('/slusaj');
