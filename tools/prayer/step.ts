@@ -10,13 +10,13 @@ import { placeDifferences, sarajevoTable, takvimPlaces } from './takvim';
 const text = v.pipe(v.string(), v.nonEmpty());
 const degrees = v.pipe(v.string(), v.decimal(), v.transform(Number));
 const countryCode = v.picklist(Object.keys(COUNTRIES) as City['country'][]);
-const columns = v.strictTuple([text, text, countryCode, degrees, degrees, text, v.string()]);
+const columns = v.tupleWithRest([text, text, countryCode, degrees, degrees, text, v.string()], text);
 
 function readCities(): City[] {
   const lines = readFileSync(join(__dirname, 'cities.csv'), 'utf8').split(/\r?\n/);
   const [, ...rows] = lines.filter((line) => line !== '' && !line.startsWith('#'));
   return rows.map((row) => {
-    const [id, name, country, lat, lon, tz, aliases] = v.parse(columns, row.split(','));
+    const [id, name, country, lat, lon, tz, aliases, ...districts] = v.parse(columns, row.split(','));
     const takvim = takvimPlaces.indexOf(name);
     return {
       id,
@@ -26,6 +26,7 @@ function readCities(): City[] {
       lon,
       tz,
       ...(aliases !== '' && { aliases: aliases.split('|') }),
+      ...(districts.length > 0 && { districts }),
       ...(takvim >= 0 && { takvim }),
     };
   });

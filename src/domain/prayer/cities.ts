@@ -11,6 +11,8 @@ export interface City extends Position {
   /** The IANA time zone. */
   tz: string;
   aliases?: string[];
+  /** Parts of the city that have no times of their own. Searching for one finds the city. */
+  districts?: string[];
   /** The place's number in the takvim, if it is in it. */
   takvim?: number;
 }

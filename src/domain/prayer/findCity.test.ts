@@ -17,6 +17,7 @@ test('every name and alias finds its own city first', () => {
 
 test.each([
   ['  SARAJ ', 'Sarajevo'],
+  ['ilidza', 'Sarajevo'],
   ['bihac', 'Bihać'],
   ['banjaluka', 'Banja Luka'],
   ['livno', 'Hlivno'],

@@ -25,7 +25,9 @@ interface Entry {
 let entries: Entry[] | undefined;
 
 function toEntry(city: City): Entry {
-  const names = [city.name, ...(city.aliases ?? [])].flatMap((name) => [name, spelledOut(name)]).map(fold);
+  const names = [city.name, ...(city.aliases ?? []), ...(city.districts ?? [])]
+    .flatMap((name) => [name, spelledOut(name)])
+    .map(fold);
   const words = [...names, fold(COUNTRIES[city.country]), fold(COUNTRY_ALIASES[city.country] ?? '')];
   return { city, names: names.map(joined), words: words.flatMap((name) => name.split(' ')) };
 }
