@@ -1,18 +1,12 @@
 // The outlined eight-pointed star, the Kaaba and the Prophet's Mosque, each in a square of its `side`.
-const STAR_SIDE = 48;
+import svgpath from 'svgpath';
+import { star } from '../mushaf/star';
 
-/** A negative `turn` runs the other way round, which cuts a hole. */
-function star(tip: number, notch: number, turn: 1 | -1): string {
-  const corners = Array.from({ length: 16 }, (_, corner) => {
-    const radius = corner % 2 === 0 ? tip : notch;
-    const angle = (turn * corner * Math.PI) / 8;
-    return [Math.sin(angle), Math.cos(angle)].map((unit) => STAR_SIDE / 2 + unit * radius).join();
-  });
-  return `M${corners.join('L')}z`;
-}
+// Mirrored, the inner star runs the other way round, which cuts a hole.
+const outline = star(23.5) + svgpath(star(21.5)).scale(-1, 1).toString();
 
 export const drawings = {
-  star: { side: STAR_SIDE, path: star(23.5, 18.2, 1) + star(21.5, 16.6, -1) },
+  star: { side: 48, path: svgpath(outline).translate(24, 24).toString() },
   kaaba: {
     side: 32,
     path: [

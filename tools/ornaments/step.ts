@@ -10,7 +10,7 @@ const EM = 1024;
 const PRIVATE_USE = 0xe000;
 
 export const step: Step = {
-  inputs: ['tools/ornaments/*.ts'],
+  inputs: ['tools/ornaments/*.ts', 'tools/mushaf/star.ts'],
   run(outDir) {
     const characters: Record<string, string> = {};
     const glyphs = Object.entries(drawings).map(([name, { side, path }], index) => {

@@ -77,17 +77,22 @@ export function ReadingSettingsForm(): ReactElement {
       </Setting>
       <Setting icon="color-palette-outline" label={t('accent')}>
         <View role="radiogroup" aria-label={t('accent')} style={styles.swatches}>
-          {ACCENTS.map((accent) => (
-            <Touchable
-              key={accent}
-              role="radio"
-              aria-checked={accent === settings.accent}
-              aria-label={t(`accents.${accent}`)}
-              onPress={() => change({ accent })}
-              style={[styles.swatch, { backgroundColor: accent }]}
-            >
-              {accent === settings.accent && <Icon name="checkmark" />}
-            </Touchable>
+          {/* In halves, so that a narrow dialog has two rows of three. */}
+          {[ACCENTS.slice(0, 3), ACCENTS.slice(3)].map((half) => (
+            <View key={half[0]} style={styles.half}>
+              {half.map((accent) => (
+                <Touchable
+                  key={accent}
+                  role="radio"
+                  aria-checked={accent === settings.accent}
+                  aria-label={t(`accents.${accent}`)}
+                  onPress={() => change({ accent })}
+                  style={[styles.swatch, { backgroundColor: accent }]}
+                >
+                  {accent === settings.accent && <Icon name="checkmark" />}
+                </Touchable>
+              ))}
+            </View>
           ))}
         </View>
       </Setting>
@@ -97,6 +102,7 @@ export function ReadingSettingsForm(): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   preview: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: 20, backgroundColor: palette.well },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  half: { flexDirection: 'row', gap: 8 },
   swatch: { alignItems: 'center', borderRadius: 22, borderWidth: 2, borderColor: palette.text },
 }));

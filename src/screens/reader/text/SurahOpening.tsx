@@ -31,8 +31,14 @@ export const SurahOpening = memo(function SurahOpening({ surah, settings, atTop 
         {!atTop && <View style={styles.edgeAbove} />}
         <View style={styles.names}>
           <View style={styles.bosnian}>
-            <Text role="heading" size="title">{`${surah.number}. ${surah.name}`}</Text>
-            <Text size="caption">{detail.join(' · ')}</Text>
+            <Text
+              role="heading"
+              size="title"
+              maxFontSizeMultiplier={1.4}
+            >{`${surah.number}. ${surah.name}`}</Text>
+            <Text size="caption" maxFontSizeMultiplier={1.4}>
+              {detail.join(' · ')}
+            </Text>
           </View>
           <QuranText text={surah.arabicName} size={26} color={palette.text} maxFontSizeMultiplier={1.2} />
         </View>
