@@ -9,18 +9,6 @@ export async function touchscreen(page: Page) {
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
 }
 
-export async function drag(page: Page, from: Point, to: Point) {
-  const touch = await touchscreen(page);
-  await touch('touchStart', from);
-  for (let step = 1; step <= 8; step++) {
-    await touch('touchMove', {
-      x: from.x + ((to.x - from.x) * step) / 8,
-      y: from.y + ((to.y - from.y) * step) / 8,
-    });
-  }
-  await touch('touchEnd');
-}
-
 /** Holds a finger on the target until a dialog opens. */
 export async function longPress(page: Page, target: Locator | Point) {
   let point = target as Point;

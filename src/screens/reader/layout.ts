@@ -10,7 +10,7 @@ export const WIDE = 700;
 const SHORT = 480;
 
 /** Between a mushaf page's edge and its image: the margin, the frame and its padding. */
-export const FRAME_SIDE = 12;
+const FRAME_SIDE = 12;
 /** The lines above and below the image that name the surah, juz, hizb and page. */
 export const FRAME_HEAD = 34;
 export const FRAME_FOOT = 28;

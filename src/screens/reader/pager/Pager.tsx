@@ -62,9 +62,9 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
     }
   };
 
-  // New neighbours render after the paint, in slices that input can interrupt.
+  // Neighbours come and go after the paint, in slices that input can interrupt.
   const settled = useDeferredValue(index, -Infinity);
-  const leaves = [index + 1, index, index - 1].filter(
+  const leaves = [index + 2, index + 1, index, index - 1, index - 2].filter(
     (leaf) => leaf === index || (Math.abs(leaf - settled) <= 1 && leaf >= 0 && leaf < count),
   );
 
