@@ -11,6 +11,26 @@ test('the index lists all 114 surahs, and each opens at its page', async ({ page
   await expect(page.getByTestId('surah-114')).toBeInViewport();
 });
 
+test("the Reader's preloaded card serves one visit after another, and the browser's history", async ({
+  page,
+}) => {
+  await expect(page.locator('#root [style*="display: none"]')).not.toHaveCount(0);
+  for (const [surah, number] of [
+    [3, '50'],
+    [18, '293'],
+  ] as const) {
+    await page.getByTestId(`surah-${surah}`).click();
+    await expect(page.getByTestId('reader-page')).toHaveText(number);
+    await page.goBack();
+    await expect(page.getByTestId('reader-page')).toHaveCount(0);
+    await page.goForward();
+    await expect(page.getByTestId(`arabic-${surah}-1`)).toBeInViewport();
+    await page.getByRole('button', { name: 'Nazad' }).click();
+    await expect(page).toHaveURL('/kuran');
+    await expect(page.getByTestId('continue-reading')).toContainText(`str. ${number}`);
+  }
+});
+
 test('a juz opens into its surahs', async ({ page }) => {
   await page.getByRole('tab', { name: 'Džuzovi' }).click();
   await page.getByTestId('juz-11').click();

@@ -50,7 +50,7 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
         screenOptions={({ route }) => ({
           headerShown: false,
           cardStyle: styles.card,
-          ...(still && { animation: 'none' }),
+          ...(still && { animation: 'none', cardOverlayEnabled: false, cardShadowEnabled: false }),
           // In the Reader a swipe to the right turns the page.
           ...(route.name === 'Reader' && { gestureEnabled: false }),
         })}

@@ -13,7 +13,8 @@ export type TabParams = Record<'Home' | 'Quran' | 'Library' | 'Dhikr' | 'More', 
 export type TabName = keyof TabParams;
 
 export interface StackParams {
-  Reader: ReaderParams;
+  /** Without parameters it is an empty card, preloaded for the first tap. */
+  Reader: ReaderParams | undefined;
   Search: undefined;
   Saved: undefined;
   Collection: { id: string };

@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { onDemand } from '../../ui/onDemand';
 import { ContinuePlace } from '../../ui/quran/ContinuePlace';
 import { Screen } from '../../ui/Screen';
-import { AfterPaint } from './AfterPaint';
+import { usePainted } from '../../ui/usePainted';
 import { Today } from './Today';
 
 const Onboarding = onDemand(async () => (await import('./Onboarding')).Onboarding);
@@ -20,6 +20,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation('prayer');
   const navigation = useNavigation();
   const setup = useAppSelector(selectPrayerSetup);
+  const painted = usePainted();
   if (!setup) return <Onboarding />;
   return (
     <Screen
@@ -35,11 +36,13 @@ export function HomeScreen(): ReactElement {
     >
       <Today setup={setup} />
       <ContinuePlace mode="read" />
-      <AfterPaint>
-        <ListeningTile />
-        <GoalsTile />
-        <DailyPicks />
-      </AfterPaint>
+      {painted && (
+        <>
+          <ListeningTile />
+          <GoalsTile />
+          <DailyPicks />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 // The Reader's foot: the other view, page buttons around the slider, and the reading settings.
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FIRST_PAGE, LAST_PAGE, pageRange, toPage, type Page } from '../../domain/quran/pages';
@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Slider } from '../../ui/Slider';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme/theme';
+import { usePainted } from '../../ui/usePainted';
 import { FOOTER_HEIGHT } from './layout';
 import { useSession, useSessionState } from './useSession';
 
@@ -70,7 +71,7 @@ export const ReaderFooter = memo(function ReaderFooter({
   const atStart = useSessionState(({ page }) => page <= pagesPerLeaf);
   const atEnd = useSessionState(({ page }) => page > LAST_PAGE - pagesPerLeaf);
   // The page is painted first.
-  if (!useDeferredValue(true, false)) return <View style={styles.footer} />;
+  if (!usePainted()) return <View style={styles.footer} />;
   const other = view === 'text' ? 'mushaf' : 'text';
   return (
     <View style={styles.footer}>

@@ -61,7 +61,8 @@ function Visit({ params, entry }: { params: ReaderParams; entry: Entry }): React
   );
 }
 
-export function ReaderScreen({ route: { params } }: ScreenProps<'Reader'>): ReactElement {
+export function ReaderScreen({ route: { params } }: ScreenProps<'Reader'>): ReactElement | null {
+  if (!params) return null;
   const entry = readEntry(params);
   return 'problem' in entry ? <NotFound message={entry.problem} /> : <Visit params={params} entry={entry} />;
 }

@@ -1,5 +1,6 @@
 // The leaf on which the reader has come to rest. The others draw only what is in sight.
 import { useDeferredValue, useEffect } from 'react';
+import { usePainted } from '../../ui/usePainted';
 import { useSession, useSessionState } from './useSession';
 
 /** Someone who swipes on sooner than this never needs the rest of the page. */
@@ -19,5 +20,5 @@ export function useRestedLeaf(current: number): number | null {
     return () => clearTimeout(timer);
   }, [session, current, rested]);
   // What resting adds is rendered after the paint.
-  return useDeferredValue(rested ? current : null, null);
+  return useDeferredValue(usePainted() && rested ? current : null);
 }

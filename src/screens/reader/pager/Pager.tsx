@@ -10,6 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+import { usePainted } from '../../../ui/usePainted';
 import { neighbourProps, pagerCellStyle, pagerProps, stripStyle } from './scrolling';
 import { followSwipes } from './swipes';
 
@@ -63,7 +64,7 @@ export function Pager({ count, index, width, locked, onSlide, onTurn, renderLeaf
   };
 
   // Neighbours come and go after the paint, in slices that input can interrupt.
-  const settled = useDeferredValue(index, -Infinity);
+  const settled = useDeferredValue(usePainted() ? index : -Infinity);
   const leaves = [index + 2, index + 1, index, index - 1, index - 2].filter(
     (leaf) => leaf === index || (Math.abs(leaf - settled) <= 1 && leaf >= 0 && leaf < count),
   );
