@@ -68,7 +68,6 @@ test('a trackpad turns pages, also after a finger has', async ({ page }) => {
   await openReader(page, '/kuran/stranica/50', 50);
   await swipe(page, 'right');
   await expectPage(page, 51);
-  await page.evaluate(() => Promise.all(document.getAnimations().map(({ finished }) => finished)));
   await page.mouse.move(200, 400);
   for (const [deltaX, number] of [
     [-300, 52],

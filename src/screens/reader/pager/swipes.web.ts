@@ -37,7 +37,7 @@ export const followSwipes: typeof phone.followSwipes = (pager, width, { onSlide,
     const least = -Math.min(width, strip.offsetWidth - width - element.scrollLeft);
     const most = Math.min(width, element.scrollLeft);
     landing?.cancel();
-    // Snapping would scroll against the shift.
+    // Snapping would scroll against the shift. Only a wheel needs it back.
     element.style.scrollSnapType = 'none';
     return { limit: (shift) => Math.max(least, Math.min(shift, most)), travel: 0, caught, speed: 0, at };
   }
@@ -68,7 +68,6 @@ export const followSwipes: typeof phone.followSwipes = (pager, width, { onSlide,
     drag = undefined;
     strip.style.transform = '';
     landing = strip.animate({ transform: [`translateX(${left}px)`, 'none'] }, LANDING);
-    landing.onfinish = () => (element.style.scrollSnapType = '');
     if (leaves !== 0) onTurn(leaves);
   }
 
@@ -78,6 +77,7 @@ export const followSwipes: typeof phone.followSwipes = (pager, width, { onSlide,
   element.addEventListener('pointermove', move, { signal });
   element.addEventListener('pointerup', lift, { signal });
   element.addEventListener('pointercancel', () => land(0), { signal });
+  element.addEventListener('wheel', () => (element.style.scrollSnapType = ''), { signal, passive: true });
   return () => {
     land(0);
     listening.abort();

@@ -9,13 +9,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {
-  ScrollView,
-  View,
-  type ScrollViewInstance,
-  type ScrollViewProps,
-  type ViewInstance,
-} from 'react-native';
+import { ScrollView, type ScrollViewInstance, type ScrollViewProps, type ViewInstance } from 'react-native';
 import { textParts, verseInPart } from '../../../device/quranText';
 import { pageRange, type Page } from '../../../domain/quran/pages';
 import { partOfPage, type TextPart } from '../../../domain/quran/textParts';
@@ -29,9 +23,8 @@ import { useSession } from '../useSession';
 import { useSought } from '../useSought';
 import { estimateHeight } from './estimate';
 import { grown, screenfulFrom } from './growth';
-import { PageEnd } from './PageEnd';
-import { OPENING_HEIGHT, SurahOpening } from './SurahOpening';
-import { VerseBlock } from './VerseBlock';
+import { PageVerse } from './PageVerse';
+import { OPENING_HEIGHT } from './SurahOpening';
 
 interface Props {
   page: Page;
@@ -49,10 +42,9 @@ function Verses({ page, rested, settings, width, height, part }: Props & { part:
   const session = useSession();
   const whole = pageRange(page);
   const beside = width >= WIDE && settings.shown === 'both';
-  const opensSurah = (verse: VerseId): boolean => surahOf(verse).first === verse;
   const heightOf = (verse: VerseId): number =>
     estimateHeight(verseInPart(part, verse), settings, width, beside) +
-    (opensSurah(verse) ? OPENING_HEIGHT : 0);
+    (surahOf(verse).first === verse ? OPENING_HEIGHT : 0);
 
   const [drawn, setDrawn] = useState(() => screenfulFrom(session.topOf(page), whole, height, heightOf));
   const scroller = useRef<ScrollViewInstance>(null);
@@ -112,24 +104,16 @@ function Verses({ page, rested, settings, width, height, part }: Props & { part:
       onMomentumScrollEnd={onScroll}
     >
       {versesIn(drawn).map((verse) => (
-        <View
+        <PageVerse
           key={verse}
-          ref={(node) => void (node && nodes.current.set(verse, node))}
-          // The last verse fills a screen, so that every verse can come to the top.
-          style={verse === whole.last && { minHeight: height }}
-        >
-          {opensSurah(verse) && (
-            <SurahOpening surah={surahOf(verse)} settings={settings} atTop={verse === whole.first} />
-          )}
-          <VerseBlock
-            verse={verse}
-            {...verseInPart(part, verse)}
-            settings={settings}
-            beside={beside}
-            live={live}
-          />
-          {verse === whole.last && <PageEnd page={page} />}
-        </View>
+          verse={verse}
+          {...verseInPart(part, verse)}
+          settings={settings}
+          beside={beside}
+          live={live}
+          nodes={nodes}
+          screenHeight={height}
+        />
       ))}
     </ScrollView>
   );

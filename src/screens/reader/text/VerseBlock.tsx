@@ -1,5 +1,5 @@
 // One verse of the text view: its Arabic and translation, stacked or side by side, over its bar.
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { verseKey, type VerseId } from '../../../domain/quran/verses';
 import type { ReadingSettings } from '../../../state/readingSettings';
@@ -10,7 +10,7 @@ import { useHighlighted } from '../useHighlighted';
 import { useSession } from '../useSession';
 import { VerseActions } from './VerseActions';
 
-interface Props {
+export interface VerseBlockProps {
   verse: VerseId;
   arabic: string;
   bosnian: string;
@@ -20,14 +20,14 @@ interface Props {
   live: boolean;
 }
 
-export const VerseBlock = memo(function VerseBlock({
+export function VerseBlock({
   verse,
   arabic,
   bosnian,
   settings,
   beside,
   live,
-}: Props): ReactElement {
+}: VerseBlockProps): ReactElement {
   const styles = useStyles();
   const { ink } = usePalette();
   const session = useSession();
@@ -71,7 +71,7 @@ export const VerseBlock = memo(function VerseBlock({
       <VerseActions verse={verse} live={live} />
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   block: { gap: 8, width: '100%', maxWidth: 1100, alignSelf: 'center', padding: 10 },
