@@ -2,7 +2,9 @@ import { daysFrom } from '../calendar/days';
 import { pickTypes, withPicksFor, type DailyPick } from './picks';
 
 const catalog = (size: number) =>
-  pickTypes.flatMap((type) => Array.from({ length: size }, (_, n) => ({ id: `${type}-${n}`, type })));
+  pickTypes.flatMap((type) =>
+    Array.from({ length: size }, (_, n) => ({ id: `${type}-${n}`, type, body: `Text ${n}` })),
+  );
 const idsOn = (history: DailyPick[], date: string) => history.find((day) => day.date === date)!.ids;
 
 function live(dates: string[], size: number, random?: () => number) {
@@ -54,6 +56,24 @@ test('a pool of three repeats the oldest pick', () => {
   expect(ids.slice(3)).toEqual(ids.slice(0, 3));
   expect(new Set(ids).size).toBe(3);
 });
+
+test.each([{ meaning: 'Hvala Allahu.' }, { verses: { surah: 2, from: 255, to: 255 } }])(
+  'the same words under another title are a repeat: %j',
+  (words) => {
+    const items = [
+      { id: 'morning', type: 'dhikr', body: 'Ujutro.', ...words },
+      { id: 'evening', type: 'dhikr', body: 'Navečer.', ...words },
+      { id: 'other', type: 'dhikr', body: 'Ujutro.', meaning: 'Slavljen neka je Allah.' },
+    ];
+    const history = [{ date: '2027-01-01', ids: { dhikr: 'morning' } }];
+    expect(
+      idsOn(
+        withPicksFor(history, '2027-01-02', items, () => 0),
+        '2027-01-02',
+      ).dhikr,
+    ).toBe('other');
+  },
+);
 
 test('a type that the catalog lacks has no pick', () => {
   const history = withPicksFor([], '2027-01-01', [{ id: 'one', type: 'dua' }]);

@@ -12,24 +12,31 @@ export const dailyPickSchema = v.object({
 });
 
 export type DailyPick = v.InferOutput<typeof dailyPickSchema>;
-type Candidate = Pick<ContentItem, 'id' | 'type'>;
 
 const EXCLUDED_DAYS = 7;
 /** More than the excluded days, since travel or a corrected clock can bring an earlier day back. */
 const KEPT_DAYS = 31;
 
+/** The same words can be listed twice, for two occasions, and would look like a repeat. */
+const wordsOf = (item: ContentItem): string =>
+  JSON.stringify(('verses' in item && item.verses) || ('meaning' in item && item.meaning) || item.body);
+
 /** `recent` is newest first: a pool too small to avoid them all repeats the oldest. */
-function drawOne(pool: string[], recent: (string | undefined)[], random: () => number): string | undefined {
-  const left = new Set(pool);
-  for (const id of recent) if (id !== undefined && left.size > 1) left.delete(id);
-  return [...left][Math.floor(random() * left.size)];
+function drawOne(pool: ContentItem[], recent: (string | undefined)[], random: () => number): string {
+  const left = new Set(pool.map(wordsOf));
+  for (const id of recent) {
+    const picked = pool.find((item) => item.id === id);
+    if (picked && left.size > 1) left.delete(wordsOf(picked));
+  }
+  const allowed = pool.filter((item) => left.has(wordsOf(item)));
+  return allowed[Math.floor(random() * allowed.length)]!.id;
 }
 
 /** The history with this date's picks in it; the same array if it had them all, and they still exist. */
 export function withPicksFor(
   history: DailyPick[],
   date: string,
-  items: readonly Candidate[],
+  items: readonly ContentItem[],
   random: () => number = Math.random,
 ): DailyPick[] {
   const stored = history.find((day) => day.date === date)?.ids ?? {};
@@ -39,8 +46,8 @@ export function withPicksFor(
     .slice(0, EXCLUDED_DAYS);
   const ids = { ...stored };
   for (const type of pickTypes) {
-    const pool = items.filter((item) => item.type === type).map((item) => item.id);
-    if (pool.length === 0 || pool.some((id) => id === stored[type])) continue;
+    const pool = items.filter((item) => item.type === type);
+    if (pool.length === 0 || pool.some(({ id }) => id === stored[type])) continue;
     ids[type] = drawOne(
       pool,
       before.map((day) => day.ids[type]),
