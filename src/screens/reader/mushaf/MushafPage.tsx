@@ -20,6 +20,7 @@ import { themedStyles } from '../../../ui/theme/theme';
 import { useLoaded } from '../../../ui/useLoaded';
 import { FRAME_FOOT, FRAME_HEAD, FRAME_MARGIN, type MushafLayout } from '../layout';
 import { uprightStyle } from '../pager/scrolling';
+import { useLive } from '../useLive';
 import { useSession, useSessionState } from '../useSession';
 import { useSought } from '../useSought';
 import { CornerButtons } from './CornerButtons';
@@ -42,6 +43,7 @@ export function MushafPage({ page, rested, layout, visibleHeight }: Props): Reac
   const zoomed = useSessionState((state) => state.zoomed);
   const sought = useSought(page);
   const boxes = useLoaded(partOfPage(page), boxParts.load, boxParts.peek).value?.[page];
+  const live = useLive(rested);
   const { first } = pageRange(page);
 
   const scale = layout.image.width / IMAGE_WIDTH;
@@ -102,7 +104,7 @@ export function MushafPage({ page, rested, layout, visibleHeight }: Props): Reac
           {label(surahOf(first).name, styles.surah)}
           {!narrow && label(juzAndHizb)}
         </View>
-        <PageImage page={page} size={layout.image} boxes={boxes} live={rested} />
+        <PageImage page={page} size={layout.image} boxes={boxes} live={live} />
         {label(narrow ? `${page} · ${juzAndHizb}` : String(page), styles.foot)}
         <CornerButtons page={page} />
       </Pressable>

@@ -19,6 +19,7 @@ import { LoadFailed } from '../../../ui/LoadFailed';
 import { useLoaded } from '../../../ui/useLoaded';
 import { WIDE } from '../layout';
 import { anchoredProps, holdStill } from '../pager/scrolling';
+import { useLive } from '../useLive';
 import { useSession } from '../useSession';
 import { useSought } from '../useSought';
 import { estimateHeight } from './estimate';
@@ -59,9 +60,7 @@ function Verses({ page, rested, settings, width, height, part }: Props & { part:
     const timer = setTimeout(() => grow());
     return () => clearTimeout(timer);
   }, [rested, drawn]);
-  // The buttons stay on a page that has been left, since taking them away would cost as much as adding them.
-  const [live, setLive] = useState(false);
-  if (rested && !live) setLive(true);
+  const live = useLive(rested);
 
   const firstDrawn = useRef(drawn.first);
   useLayoutEffect(() => {
