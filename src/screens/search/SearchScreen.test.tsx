@@ -3,6 +3,9 @@ import { renderApp } from '../../app/testing/renderApp';
 import { verseAt } from '../../domain/quran/verses';
 import { selectPlaces } from '../../state/places';
 
+// The navigator ends a transition on a timer, which would otherwise fire between a test's steps.
+beforeEach(() => jest.useFakeTimers());
+
 async function openFoundVerse(link: string) {
   const { store } = await renderApp(link);
   await fireEvent.press(await screen.findByLabelText(/^(Traži|Pretra)/));
