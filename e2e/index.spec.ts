@@ -1,13 +1,23 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
+
+const VISITS = [
+  [3, '50'],
+  [18, '293'],
+] as const;
+
+/** Opens the surah, expects its page, and returns to the index. */
+async function visitSurah(page: Page, surah: number, number: string) {
+  await page.getByTestId(`surah-${surah}`).click();
+  await expect(page.getByTestId('reader-page')).toHaveText(number);
+  await page.goBack();
+}
 
 test.beforeEach(({ page }) => page.goto('/kuran'));
 
 test('the index lists all 114 surahs, and each opens at its page', async ({ page }) => {
   await expect(page.getByTestId(/^surah-\d+$/)).toHaveCount(114);
   await expect(page.getByTestId('surah-2')).toContainText(/El-Bekare.*البقرة.*Krava.*286 ajeta/);
-  await page.getByTestId('surah-114').click();
-  await expect(page.getByTestId('reader-page')).toHaveText('604');
-  await page.goBack();
+  await visitSurah(page, 114, '604');
   await expect(page.getByTestId('surah-114')).toBeInViewport();
 });
 
@@ -15,13 +25,8 @@ test("the Reader's preloaded card serves one visit after another, and the browse
   page,
 }) => {
   await expect(page.locator('#root [style*="display: none"]')).not.toHaveCount(0);
-  for (const [surah, number] of [
-    [3, '50'],
-    [18, '293'],
-  ] as const) {
-    await page.getByTestId(`surah-${surah}`).click();
-    await expect(page.getByTestId('reader-page')).toHaveText(number);
-    await page.goBack();
+  for (const [surah, number] of VISITS) {
+    await visitSurah(page, surah, number);
     await expect(page.getByTestId('reader-page')).toHaveCount(0);
     await page.goForward();
     await expect(page.getByTestId(`arabic-${surah}-1`)).toBeInViewport();
@@ -40,14 +45,7 @@ test('a juz opens into its surahs', async ({ page }) => {
 });
 
 test('an earlier place stays one tap away, in its own mode only', async ({ page }) => {
-  for (const [surah, number] of [
-    [3, '50'],
-    [18, '293'],
-  ] as const) {
-    await page.getByTestId(`surah-${surah}`).click();
-    await expect(page.getByTestId('reader-page')).toHaveText(number);
-    await page.goBack();
-  }
+  for (const [surah, number] of VISITS) await visitSurah(page, surah, number);
   await expect(page.getByTestId('continue-reading')).toContainText('El-Kehf, ajet 1 · str. 293');
   await page.getByRole('radio', { name: 'Slušanje' }).click();
   await expect(page.getByTestId('recent-place')).toHaveCount(0);
